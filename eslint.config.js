@@ -1,0 +1,72 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const tests = ['**/__tests__/**', 'tests/**'];
+const NO_NETWORK = 'The app makes no network call.';
+const networkGlobals = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const networkMembers = [
+  ...networkGlobals,
+  'sendBeacon',
+  'downloadFileAsync',
+  'createDownloadTask',
+  'createUploadTask',
+  'getExpoPushTokenAsync',
+  'getDevicePushTokenAsync',
+];
+const missingFromHermes = ['toSorted', 'formatToParts'];
+
+const banImports = (...patterns) => [
+  'error',
+  {
+    paths: [
+      { name: 'date-fns', message: 'Import single functions (date-fns/format): Metro bundles all it sees.' },
+      { name: '@expo/vector-icons', message: 'Use components/Icon, which bundles one icon set.' },
+    ],
+    patterns: [{ group: ['expo/fetch', 'expo-updates', 'axios'], message: NO_NETWORK }, ...patterns],
+  },
+];
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
+  { files: ['*.js', 'scripts/**', 'plugins/**', 'bench/**'], languageOptions: { globals: globals.node } },
+  { files: tests, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-console': 'error',
+      'no-restricted-imports': banImports(),
+      'no-restricted-globals': ['error', ...networkGlobals.map((name) => ({ name, message: NO_NETWORK }))],
+      'no-restricted-properties': [
+        'error',
+        ...networkMembers.map((property) => ({ property, message: NO_NETWORK })),
+        ...missingFromHermes.map((property) => ({ property, message: 'Not on every phone (Hermes).' })),
+      ],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: './src/domain', from: './src', except: ['./domain'] },
+            { target: ['./src/screens', './src/components', './src/hooks'], from: './src/database' },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/domain/**/*.ts'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': banImports({
+        regex: '^(@?react|@?expo|zustand|i18next)',
+        message: 'The domain is pure functions.',
+      }),
+    },
+  },
+]);

@@ -1,0 +1,27 @@
+import { data as iso4217 } from 'currency-codes';
+import { MAX_FACE_VALUE } from '../limits';
+
+export interface Currency {
+  code: string;
+  name: string;
+}
+
+const decimalsByCode = new Map(iso4217.map(({ code, digits }) => [code, digits]));
+
+// ISO 4217 also codes metals, bond units and "no currency".
+const NOT_MONEY = /^X(A[GU]|B[A-D]|DR|P[DT]|SU|TS|UA|XX)$/;
+
+export const CURRENCIES: Currency[] = iso4217
+  .filter(({ code }) => !NOT_MONEY.test(code))
+  .map(({ code, currency }) => ({ code, name: currency }));
+
+export const isCurrency = (code: string): boolean => decimalsByCode.has(code) && !NOT_MONEY.test(code);
+
+/** From the ISO table, since `Intl` differs by phone. */
+export function decimalsOf(currency: string): number {
+  const decimals = decimalsByCode.get(currency);
+  if (decimals === undefined) throw new RangeError(`Unknown currency: ${currency}`);
+  return decimals;
+}
+
+export const maxAmountCents = (currency: string): number => MAX_FACE_VALUE * 10 ** decimalsOf(currency);

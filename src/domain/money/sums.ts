@@ -1,0 +1,12 @@
+export function sumCents(items: readonly { amountCents: number }[]): number {
+  let total = 0;
+  for (let index = 0; index < items.length; index++) total += items[index]!.amountCents;
+  return total;
+}
+
+/** Equal payments, with the odd cents on the first. */
+export function splitEvenly(totalCents: number, count: number): { firstCents: number; eachCents: number } {
+  const oddCents = totalCents % count;
+  const eachCents = (totalCents - oddCents) / count;
+  return { firstCents: eachCents + oddCents, eachCents };
+}
