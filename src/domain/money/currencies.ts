@@ -8,8 +8,8 @@ export interface Currency {
 
 const decimalsByCode = new Map(iso4217.map(({ code, digits }) => [code, digits]));
 
-// ISO 4217 also codes metals, bond units and "no currency".
-const NOT_MONEY = /^X(A[GU]|B[A-D]|DR|P[DT]|SU|TS|UA|XX)$/;
+// ISO 4217 also codes metals, units of account and "no currency".
+const NOT_MONEY = /^(X(A[GU]|B[A-D]|DR|P[DT]|SU|TS|UA|XX)|BOV|CH[EW]|CLF|COU|MXV|USN|UY[IW])$/;
 
 export const CURRENCIES: Currency[] = iso4217
   .filter(({ code }) => !NOT_MONEY.test(code))

@@ -13,6 +13,12 @@ const GROUPED = /^[1-9]\d{0,2}([.,'’\s])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const INVISIBLE = /[\u200b-\u200f\u2060\ufeff]/g;
 
+export const withPlainDigits = (text: string): string =>
+  text
+    .replace(INVISIBLE, '')
+    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.');
+
 const decimalMarks = new Map<string, '.' | ','>();
 
 export function decimalMarkOf(locale: string): '.' | ',' {
@@ -35,11 +41,7 @@ function splitAtDecimalMark(figure: string, locale: string): [whole: string, fra
 
 /** Typed or shared text as minor units, with no floating point. Zero is an amount; callers may refuse it. */
 export function parseMoney(text: string, currency: string, locale: string): ParsedMoney {
-  const cleaned = text
-    .replace(INVISIBLE, '')
-    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, '.')
-    .trim();
+  const cleaned = withPlainDigits(text).trim();
   if (cleaned === '') return { problem: 'required' };
   if (cleaned.length > LONGEST_AMOUNT) return { problem: 'notAnAmount' };
   if (/^\D*[-−]\D*\d/.test(cleaned)) return { problem: 'negative' };

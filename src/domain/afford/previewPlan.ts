@@ -1,0 +1,63 @@
+import type { Change, Moment } from '../changes/change';
+import { deleteDebt, type PlanDraft, sameTerms, saveDebt } from '../changes/debts';
+import { type RebuildLosses, rebuildLosses } from '../changes/rebuildSchedule';
+import { type Day, monthOf } from '../dates/day';
+import { instantOnDay } from '../dates/instant';
+import type { Installment, Ledger } from '../ledger/records';
+import { type MonthBook, openMonthBook } from '../months/monthBook';
+import { followsTerms, intervalOf } from '../schedules/buildSchedule';
+import { isArrears, scheduleOf } from '../schedules/installments';
+import { settle } from '../schedules/settle';
+import type { Proposal } from './proposal';
+
+export interface PlanPreview {
+  /** The schedule as saving would leave it. */
+  schedule: Installment[];
+  /** The part of it that weighs on this month or later; null when none does. */
+  proposal: Proposal | null;
+  /** What saving would discard; null when the schedule is not rebuilt. */
+  losses: RebuildLosses | null;
+}
+
+function previewMoment(today: Day): Moment {
+  let count = 0;
+  return { today, now: instantOnDay(today), newId: () => `preview-${count++}` };
+}
+
+const applied = (change: Change, ledger: Ledger, today: Day): Ledger =>
+  settle(change(ledger, previewMoment(today)), today);
+
+/** The months without one debt, so that editing it does not count it twice. */
+export const bookWithout = ({ ledger, today }: MonthBook, debtId: string): MonthBook =>
+  openMonthBook(applied(deleteDebt(debtId), ledger, today), today);
+
+/** Runs the real save on a ledger of this debt alone, so that what is shown and tested is what gets stored. */
+export function previewPlan({ ledger, today }: MonthBook, debtId: string, draft: PlanDraft): PlanPreview {
+  const { terms } = draft;
+  const old = ledger.debts.find(({ id }) => id === debtId);
+  const oldSchedule = scheduleOf(ledger, debtId);
+  const save = saveDebt(debtId, { name: '', lender: null, notes: null, deferredRatePct: null, ...draft });
+  const saved = applied(save, { ...ledger, debts: old ? [old] : [], installments: oldSchedule }, today);
+  const schedule = scheduleOf(saved, debtId);
+
+  const payments = schedule.filter((row) =>
+    monthOf(row.dueDate) < monthOf(today) ? isArrears(row, today) : row.status !== 'skipped',
+  );
+  const isEvenSplit =
+    terms.kind !== 'deferred_interest' && terms.startDate >= today && followsTerms(payments, terms);
+  const proposal = isEvenSplit
+    ? {
+        amountCents: terms.principalCents,
+        count: payments.length,
+        interval: intervalOf(terms),
+        firstDate: terms.startDate,
+      }
+    : { payments };
+
+  const newCount = new Set(schedule.map(({ position }) => position)).size;
+  return {
+    schedule,
+    proposal: payments.length > 0 ? proposal : null,
+    losses: old && !sameTerms(old, terms) ? rebuildLosses(old, oldSchedule, newCount) : null,
+  };
+}

@@ -1,0 +1,20 @@
+import { upserted } from '../ledger/lists';
+import type { Ledger } from '../ledger/records';
+import type { Change } from './change';
+
+/** The lists whose records are stored just as the form gives them. */
+export type PlainList = 'recurring' | 'savingsGoals' | 'paydays';
+
+export const saveRecord =
+  <List extends PlainList>(list: List, record: Ledger[List][number]): Change =>
+  (ledger) => ({ ...ledger, [list]: upserted<{ id: string }>(ledger[list], [record]) });
+
+export const deleteRecord =
+  (list: PlainList, id: string): Change =>
+  (ledger) => ({
+    ...ledger,
+    recurringPayments: ledger.recurringPayments.filter(
+      ({ recurringId }) => list !== 'recurring' || recurringId !== id,
+    ),
+    [list]: ledger[list].filter((record) => record.id !== id),
+  });

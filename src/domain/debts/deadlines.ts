@@ -1,0 +1,66 @@
+import { type Day, daysBetween } from '../dates/day';
+import { dayOfInstant } from '../dates/instant';
+import type { Debt, Installment, Ledger } from '../ledger/records';
+import { scheduleDates } from '../schedules/buildSchedule';
+import { balanceOf, scheduleOf } from '../schedules/installments';
+
+export type Urgency = 'normal' | 'soon' | 'urgent' | 'critical' | 'ended';
+
+export function urgencyAt(daysLeft: number): Urgency {
+  if (daysLeft < 0) return 'ended';
+  if (daysLeft <= 7) return 'critical';
+  if (daysLeft <= 30) return 'urgent';
+  return daysLeft <= 60 ? 'soon' : 'normal';
+}
+
+/** A 0% plan that still has a balance. */
+export interface Deadline {
+  debt: Debt;
+  date: Day;
+  daysLeft: number;
+  urgency: Urgency;
+  balanceCents: number;
+}
+
+export function deadlineOf(ledger: Ledger, debt: Debt, today: Day): Deadline | null {
+  if (!debt.promoEndDate || debt.status !== 'active') return null;
+  const balanceCents = balanceOf(scheduleOf(ledger, debt.id));
+  const daysLeft = daysBetween(today, debt.promoEndDate);
+  return balanceCents > 0
+    ? { debt, date: debt.promoEndDate, daysLeft, urgency: urgencyAt(daysLeft), balanceCents }
+    : null;
+}
+
+/** Most urgent first. */
+export const openDeadlines = (ledger: Ledger, today: Day): Deadline[] =>
+  ledger.debts
+    .flatMap((debt) => deadlineOf(ledger, debt, today) ?? [])
+    .sort((a, b) => a.daysLeft - b.daysLeft);
+
+/** What clears the balance on the plan's remaining monthly dates. */
+export function requiredMonthlyCents(debt: Debt, schedule: Installment[], today: Day): number {
+  const paidToday = schedule.some(({ dueDate, status }) => dueDate === today && status === 'paid');
+  const datesLeft = scheduleDates(debt).filter((date) => (paidToday ? date > today : date >= today));
+  return Math.ceil(balanceOf(schedule) / Math.max(1, datesLeft.length));
+}
+
+export interface BackInterest {
+  /** On today's balance alone. */
+  atLeastCents: number;
+  /** On each day's balance since the start, as lenders charge it. */
+  dailyBalanceCents: number;
+}
+
+/** Interest so far that a missed deadline would bring. Null when the rate is unknown. */
+export function backInterest(debt: Debt, schedule: Installment[], today: Day): BackInterest | null {
+  const { deferredRatePct: ratePct, startDate } = debt;
+  if (ratePct === null) return null;
+  const centDays = (cents: number, until: Day): number => cents * Math.max(0, daysBetween(startDate, until));
+  const interestOn = (total: number): number => Math.round((total * ratePct) / (100 * 365));
+  const stillOwed = centDays(balanceOf(schedule), today);
+  const repaid = schedule.reduce(
+    (total, { amountCents, paidAt }) => total + (paidAt ? centDays(amountCents, dayOfInstant(paidAt)) : 0),
+    0,
+  );
+  return { atLeastCents: interestOn(stillOwed), dailyBalanceCents: interestOn(stillOwed + repaid) };
+}

@@ -1,0 +1,56 @@
+import type { Day } from '../dates/day';
+import type { Payday, Recurring, SavingsGoal } from '../ledger/records';
+import { amountOrZeroRule, goalDayRule } from '../ledger/rules';
+import { FieldReader, type FormContext, type Reading } from './fieldReader';
+
+export interface RecurringFields extends Omit<Recurring, 'amountCents'> {
+  amount: string;
+}
+
+export function readRecurringForm(
+  fields: RecurringFields,
+  context: FormContext,
+): Reading<RecurringFields, Recurring> {
+  const read = new FieldReader(fields, context);
+  const { id, type, frequency, countsToLimit } = fields;
+  return read.finish({
+    id,
+    type,
+    frequency,
+    countsToLimit,
+    name: read.text('name'),
+    amountCents: read.amount('amount'),
+    nextDate: read.day('nextDate'),
+  });
+}
+
+export type GoalFields = Record<'id' | 'name' | 'target' | 'monthly' | 'dayOfMonth' | 'saved', string>;
+
+export function readGoalForm(fields: GoalFields, context: FormContext): Reading<GoalFields, SavingsGoal> {
+  const read = new FieldReader(fields, context);
+  return read.finish({
+    id: fields.id,
+    name: read.text('name'),
+    targetCents: read.amount('target'),
+    monthlyCents: read.amount('monthly'),
+    dayOfMonth: read.count('dayOfMonth', goalDayRule),
+    savedCents: read.optional('saved', () => read.amount('saved', amountOrZeroRule)) ?? 0,
+  });
+}
+
+export interface PaydayFields {
+  id: string;
+  firstDate: Day;
+  frequency: Payday['frequency'];
+  amount: string;
+}
+
+export function readPaydayForm(fields: PaydayFields, context: FormContext): Reading<PaydayFields, Payday> {
+  const read = new FieldReader(fields, context);
+  return read.finish({
+    id: fields.id,
+    frequency: fields.frequency,
+    firstDate: read.day('firstDate'),
+    amountCents: read.optional('amount', () => read.amount('amount')),
+  });
+}

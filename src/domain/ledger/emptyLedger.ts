@@ -1,0 +1,27 @@
+import type { Ledger } from './records';
+
+export function emptyLedger(currency: string): Ledger {
+  return {
+    settings: {
+      monthlyLimitCents: null,
+      currency,
+      onboarded: false,
+      reminderOn: false,
+      reminderTime: '08:00',
+      lockOn: false,
+      backupOn: false,
+      backupFolderUri: null,
+      backupEncrypted: false,
+      backupFailed: false,
+      lastBackupAt: null,
+      lastBackupFile: null,
+    },
+    debts: [],
+    installments: [],
+    cardStatements: [],
+    recurring: [],
+    recurringPayments: [],
+    savingsGoals: [],
+    paydays: [],
+  };
+}

@@ -1,0 +1,48 @@
+// Lists are never changed in place. Untouched rows keep their identity, which is how storage finds what to write.
+
+interface Row {
+  id: string;
+}
+
+/** Like `map`, but gives back the same list when no row changed. */
+export function revised<T>(rows: T[], revise: (row: T) => T): T[] {
+  const next = rows.map(revise);
+  return next.some((row, index) => row !== rows[index]) ? next : rows;
+}
+
+export const revisedById = <T extends Row>(rows: T[], id: string, revise: (row: T) => T): T[] =>
+  revised(rows, (row) => (row.id === id ? revise(row) : row));
+
+/** Replaces the rows that have these ids and appends the others. */
+export function upserted<T extends Row>(rows: T[], updates: T[]): T[] {
+  const pending = new Map(updates.map((row) => [row.id, row]));
+  const next = rows.map((row) => {
+    const update = pending.get(row.id);
+    if (update) pending.delete(row.id);
+    return update ?? row;
+  });
+  return next.concat([...pending.values()]);
+}
+
+export function groupedBy<T, Key>(rows: readonly T[], keyOf: (row: T) => Key): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index]!;
+    const key = keyOf(row);
+    const group = groups.get(key);
+    if (group) group.push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}
+
+/** Works something out once for each list or ledger it is given. */
+export function remembered<From extends object, Result>(
+  work: (from: From) => Result,
+): (from: From) => Result {
+  const results = new WeakMap<From, Result>();
+  return (from) => {
+    if (!results.has(from)) results.set(from, work(from));
+    return results.get(from) as Result;
+  };
+}

@@ -1,0 +1,134 @@
+// Every stored record. A change here needs a migration and a new backup schema version.
+import * as z from 'zod/mini';
+import * as rule from './rules';
+
+export const DEBT_KINDS = ['bnpl', 'deferred_interest', 'card', 'one_time_bill', 'payment_plan'] as const;
+export const RECURRING_TYPES = ['bill', 'subscription'] as const;
+export const RECURRING_FREQUENCIES = ['weekly', 'monthly', 'yearly'] as const;
+export const PAYDAY_FREQUENCIES = ['weekly', 'fortnightly', 'monthly', 'once'] as const;
+
+export const settingsSchema = z.object({
+  monthlyLimitCents: z.nullable(rule.amountRule),
+  currency: rule.currencyRule,
+  onboarded: z.boolean(),
+  reminderOn: z.boolean(),
+  reminderTime: rule.timeRule,
+  lockOn: z.boolean(),
+  backupOn: z.boolean(),
+  backupFolderUri: z.nullable(z.string()),
+  backupEncrypted: z.boolean(),
+  backupFailed: z.boolean(),
+  lastBackupAt: z.nullable(rule.instantRule),
+  lastBackupFile: z.nullable(z.string()),
+});
+
+export const debtSchema = z.object({
+  id: rule.idRule,
+  kind: z.enum(DEBT_KINDS),
+  name: rule.nameRule,
+  lender: z.nullable(rule.nameRule),
+  // A card can start at zero.
+  principalCents: rule.amountOrZeroRule,
+  currency: rule.currencyRule,
+  startDate: rule.dayRule,
+  paymentCount: z.nullable(rule.paymentCountRule),
+  intervalDays: z.nullable(rule.intervalDaysRule),
+  intervalMonths: z.nullable(rule.intervalMonthsRule),
+  promoEndDate: z.nullable(rule.dayRule),
+  deferredRatePct: z.nullable(rule.rateRule),
+  dueDay: z.nullable(rule.dueDayRule),
+  autoPay: z.boolean(),
+  // The day auto-pay was switched on: it never reaches further back.
+  autoPaySince: z.nullable(rule.dayRule),
+  status: z.enum(['active', 'paid_off', 'archived']),
+  createdAt: rule.instantRule,
+  notes: z.nullable(rule.notesRule),
+});
+
+export const installmentSchema = z.object({
+  id: rule.idRule,
+  debtId: rule.idRule,
+  // The 2 of "2 of 4". The parts of a split payment share it.
+  position: rule.paymentCountRule,
+  dueDate: rule.dayRule,
+  amountCents: rule.amountRule,
+  status: z.enum(['scheduled', 'paid', 'overdue', 'skipped']),
+  paidAt: z.nullable(rule.instantRule),
+  paidBy: z.nullable(z.enum(['user', 'auto'])),
+  // Where a payment stood before it was paid ahead, so that unmarking puts it back.
+  paidAheadOf: z.nullable(rule.dayRule),
+  // Unmarked after it came due: auto-pay leaves it alone.
+  bounced: z.boolean(),
+});
+
+export const cardStatementSchema = z.object({
+  id: rule.idRule,
+  debtId: rule.idRule,
+  month: rule.monthRule,
+  confirmedBalanceCents: rule.amountOrZeroRule,
+  plannedPaymentCents: rule.amountOrZeroRule,
+  dueDate: rule.dayRule,
+  confirmedAt: rule.instantRule,
+  paidAt: z.nullable(rule.instantRule),
+});
+
+export const recurringSchema = z.object({
+  id: rule.idRule,
+  type: z.enum(RECURRING_TYPES),
+  name: rule.nameRule,
+  amountCents: rule.amountRule,
+  frequency: z.enum(RECURRING_FREQUENCIES),
+  // The fixed first date; it does not move as dates are paid.
+  nextDate: rule.dayRule,
+  countsToLimit: z.boolean(),
+});
+
+export const recurringPaymentSchema = z.object({
+  id: rule.idRule,
+  recurringId: rule.idRule,
+  dueDate: rule.dayRule,
+  paidAt: rule.instantRule,
+});
+
+export const savingsGoalSchema = z.object({
+  id: rule.idRule,
+  name: rule.nameRule,
+  targetCents: rule.amountRule,
+  monthlyCents: rule.amountRule,
+  dayOfMonth: rule.goalDayRule,
+  savedCents: rule.amountOrZeroRule,
+});
+
+export const paydaySchema = z.object({
+  id: rule.idRule,
+  firstDate: rule.dayRule,
+  frequency: z.enum(PAYDAY_FREQUENCIES),
+  amountCents: z.nullable(rule.amountRule),
+});
+
+/** The ledger's lists, parents before their children. */
+export const RECORD_SCHEMAS = {
+  debts: debtSchema,
+  installments: installmentSchema,
+  cardStatements: cardStatementSchema,
+  recurring: recurringSchema,
+  recurringPayments: recurringPaymentSchema,
+  savingsGoals: savingsGoalSchema,
+  paydays: paydaySchema,
+};
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Debt = z.infer<typeof debtSchema>;
+export type DebtKind = Debt['kind'];
+export type Installment = z.infer<typeof installmentSchema>;
+export type CardStatement = z.infer<typeof cardStatementSchema>;
+export type Recurring = z.infer<typeof recurringSchema>;
+export type SavingsGoal = z.infer<typeof savingsGoalSchema>;
+export type Payday = z.infer<typeof paydaySchema>;
+
+export type ListName = keyof typeof RECORD_SCHEMAS;
+export const LIST_NAMES = Object.keys(RECORD_SCHEMAS) as ListName[];
+
+export type Ledger = { settings: Settings } & {
+  [Name in ListName]: z.infer<(typeof RECORD_SCHEMAS)[Name]>[];
+};

@@ -1,0 +1,125 @@
+import { type Day, monthNumber, plusDays, plusMonths } from '../dates/day';
+import { type Interval, nthDate } from '../dates/repeat';
+import type { Debt } from '../ledger/records';
+import { MAX_INTERVAL_DAYS, MAX_INTERVAL_MONTHS, MAX_PAYMENTS } from '../limits';
+import { splitEvenly } from '../money/sums';
+
+export interface Payment {
+  dueDate: Day;
+  amountCents: number;
+}
+
+export const TERM_FIELDS = [
+  'kind',
+  'principalCents',
+  'startDate',
+  'paymentCount',
+  'intervalDays',
+  'intervalMonths',
+  'promoEndDate',
+] as const;
+
+export type Terms = Pick<Debt, (typeof TERM_FIELDS)[number]>;
+
+export interface EvenPlan {
+  amountCents: number;
+  count: number;
+  interval: Interval;
+  firstDate: Day;
+}
+
+export type TermsProblem =
+  'countRange' | 'intervalRange' | 'deadlineNotAfterStart' | 'deadlineTooFar' | 'tooSmallToSplit';
+
+export const DEFAULT_COUNT = 4;
+export const DEFAULT_INTERVAL: Interval = { days: 14 };
+const DAYS_CLEAR_OF_DEADLINE = 7;
+
+export function intervalOf({ intervalDays, intervalMonths }: Terms): Interval {
+  if (typeof intervalMonths === 'number') return { months: intervalMonths };
+  return typeof intervalDays === 'number' ? { days: intervalDays } : DEFAULT_INTERVAL;
+}
+
+export const termsWithoutRepeat = (kind: Terms['kind'], principalCents: number, startDate: Day): Terms => ({
+  kind,
+  principalCents,
+  startDate,
+  paymentCount: null,
+  intervalDays: null,
+  intervalMonths: null,
+  promoEndDate: null,
+});
+
+export function termsOfPlan(
+  kind: Terms['kind'],
+  { amountCents, count, interval, firstDate }: EvenPlan,
+): Terms {
+  return {
+    ...termsWithoutRepeat(kind, amountCents, firstDate),
+    paymentCount: count,
+    intervalDays: 'days' in interval ? interval.days : null,
+    intervalMonths: 'months' in interval ? interval.months : null,
+  };
+}
+
+function paymentCountOf({ kind, paymentCount, startDate, promoEndDate }: Terms): number {
+  if (kind === 'card') return 0;
+  if (kind === 'one_time_bill') return 1;
+  if (kind !== 'deferred_interest') return paymentCount ?? DEFAULT_COUNT;
+  return Math.max(1, monthNumber(promoEndDate ?? startDate) - monthNumber(startDate));
+}
+
+const isCountUpTo = (value: number, max: number): boolean =>
+  Number.isInteger(value) && value >= 1 && value <= max;
+
+/** Why these terms give no schedule, if they give none. */
+export function termsProblem(terms: Terms): TermsProblem | null {
+  if (terms.kind === 'card') return null;
+  const count = paymentCountOf(terms);
+  if (terms.kind === 'deferred_interest') {
+    if (!terms.promoEndDate || terms.promoEndDate <= terms.startDate) return 'deadlineNotAfterStart';
+    if (count > MAX_PAYMENTS) return 'deadlineTooFar';
+  }
+  if (!isCountUpTo(count, MAX_PAYMENTS)) return 'countRange';
+  const interval = intervalOf(terms);
+  const intervalFits =
+    'days' in interval
+      ? isCountUpTo(interval.days, MAX_INTERVAL_DAYS)
+      : isCountUpTo(interval.months, MAX_INTERVAL_MONTHS);
+  if (!intervalFits) return 'intervalRange';
+  return Number.isInteger(terms.principalCents) && terms.principalCents >= count ? null : 'tooSmallToSplit';
+}
+
+export function scheduleDates(terms: Terms): Day[] {
+  const { kind, startDate, promoEndDate } = terms;
+  const interval = intervalOf(terms);
+  const lastSafeDay =
+    kind === 'deferred_interest' && promoEndDate && plusDays(promoEndDate, -DAYS_CLEAR_OF_DEADLINE);
+  return Array.from({ length: paymentCountOf(terms) }, (_, index) => {
+    if (!lastSafeDay) return nthDate(startDate, interval, index);
+    const date = plusMonths(startDate, index);
+    return index > 0 && date > lastSafeDay ? lastSafeDay : date;
+  });
+}
+
+/** The one schedule builder. A card has no schedule: its payments come from its statements. */
+export function buildSchedule(terms: Terms): Payment[] {
+  const problem = termsProblem(terms);
+  if (problem) throw new RangeError(`These terms give no schedule: ${problem}`);
+  const dates = scheduleDates(terms);
+  const { firstCents, eachCents } = splitEvenly(terms.principalCents, dates.length);
+  return dates.map((dueDate, index) => ({ dueDate, amountCents: index === 0 ? firstCents : eachCents }));
+}
+
+/** Whether these payments are just what the terms give, with nothing listed or corrected. */
+export function followsTerms(payments: Payment[], terms: Terms): boolean {
+  if (termsProblem(terms)) return false;
+  const built = buildSchedule(terms);
+  return (
+    built.length === payments.length &&
+    built.every(
+      ({ dueDate, amountCents }, index) =>
+        dueDate === payments[index]?.dueDate && amountCents === payments[index].amountCents,
+    )
+  );
+}
