@@ -1,0 +1,45 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { MIGRATIONS } from '../migrations';
+
+export const DATABASE_NAME = 'ledger.db';
+
+export class NewerDatabaseError extends Error {}
+
+/** Not expo-sqlite's own helpers: its exclusive one opens a second connection without foreign keys. */
+export async function inTransaction(connection: SQLiteDatabase, work: () => Promise<void>): Promise<void> {
+  await connection.execAsync('BEGIN IMMEDIATE');
+  try {
+    await work();
+    await connection.execAsync('COMMIT');
+  } catch (error) {
+    // After a full disk SQLite has rolled back already, and ROLLBACK would hide the real error.
+    if (await connection.isInTransactionAsync()) await connection.execAsync('ROLLBACK');
+    throw error;
+  }
+}
+
+async function migrate(connection: SQLiteDatabase): Promise<void> {
+  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError(`Database version ${version}`);
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(connection, () =>
+    connection.execAsync(
+      `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`,
+    ),
+  );
+}
+
+/** A file that cannot be opened is left exactly as it is. */
+export async function openConnection(): Promise<SQLiteDatabase> {
+  const connection = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    // The default rollback journal is deleted at each commit, so no log keeps erased text.
+    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    await migrate(connection);
+    return connection;
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+}

@@ -1,0 +1,4 @@
+import { createLedger } from './001_ledger';
+
+/** In order. A database's `user_version` is the number of these that it has had. */
+export const MIGRATIONS: string[] = [createLedger];
