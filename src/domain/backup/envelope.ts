@@ -1,0 +1,44 @@
+// What plain and encrypted backups share. docs/privacy.md describes the format.
+import * as z from 'zod/mini';
+import { BackupRefusal } from './refusal';
+
+const HEADER = { format: 'pay-later-backup', schemaVersion: 1 } as const;
+export const MAX_BACKUP_MEGABYTES = 50;
+
+const headerSchema = z.object({ schemaVersion: z.int().check(z.positive()) });
+
+export function refuseIfTooLarge(byteCount: number): void {
+  if (byteCount > MAX_BACKUP_MEGABYTES * 1024 * 1024) throw new BackupRefusal('tooLarge');
+}
+
+/** The value as the schema reads it, or a refusal that says where it first goes wrong. */
+export function shaped<Value>(schema: z.ZodMiniType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  throw new BackupRefusal('badValue', z.core.toDotPath(result.error.issues[0]!.path));
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    throw new BackupRefusal('notJson');
+  }
+}
+
+/** The file's JSON, once it is known to be a backup of this app that this version can read. */
+export function openEnvelope(bytes: Uint8Array): object {
+  refuseIfTooLarge(bytes.length);
+  const file = parseJson(bytes) as { format?: unknown } | null;
+  if (file?.format !== HEADER.format) throw new BackupRefusal('notABackup');
+  const { schemaVersion } = shaped(headerSchema, file);
+  if (schemaVersion > HEADER.schemaVersion) throw new BackupRefusal('newer', String(schemaVersion));
+  return file;
+}
+
+/** Refuses to make a file that would be too large to restore. */
+export function closeEnvelope(content: object): Uint8Array {
+  const bytes = new TextEncoder().encode(JSON.stringify({ ...HEADER, ...content }));
+  refuseIfTooLarge(bytes.length);
+  return bytes;
+}

@@ -1,0 +1,20 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+export const PASSPHRASE = 'sample passphrase';
+
+export const fixture = (name) => new Uint8Array(readFileSync(join(__dirname, '../fixtures/backups', name)));
+
+export const bytesOf = (text) => new TextEncoder().encode(text);
+
+export const jsonOf = (bytes) => JSON.parse(Buffer.from(bytes).toString());
+
+/** A fixture with its JSON changed in place by `change`. */
+export function edited(name, change) {
+  const file = jsonOf(fixture(name));
+  change(file);
+  return bytesOf(JSON.stringify(file));
+}
+
+export const withBitFlipped = (bytes, at, bit = 0) =>
+  bytes.map((byte, index) => (index === at ? byte ^ (1 << bit) : byte));
