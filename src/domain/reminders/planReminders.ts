@@ -1,0 +1,74 @@
+import { type Day, plusDays } from '../dates/day';
+import { dayOfDate } from '../dates/instant';
+import { openDeadlines } from '../debts/deadlines';
+import { groupedBy } from '../ledger/lists';
+import type { Ledger } from '../ledger/records';
+import type { DueItem } from '../months/dueItem';
+import { itemsBetween, openMonthBook } from '../months/monthBook';
+import { paydayDates } from '../months/paydays';
+import { settle } from '../schedules/settle';
+
+const DAYS_AHEAD = 14;
+
+export const TRIGGERS = ['due', 'automatic', 'overdue', 'deadlines', 'paydays'] as const;
+
+/** Counts only: a notification can be read on a locked phone. */
+export interface PlannedReminder {
+  at: Date;
+  counts: Record<(typeof TRIGGERS)[number], number>;
+}
+
+/** The money leaves on its day without the user doing anything, so it is never overdue. */
+const chargesItself = (item: DueItem): boolean =>
+  item.source === 'installment'
+    ? item.installment.paidBy === 'auto'
+    : item.source === 'recurring' && item.recurring.type === 'subscription';
+
+const isToPay = ({ source, state }: DueItem): boolean => source !== 'goal' && state !== 'paid';
+
+/** Auto-pay can clear a 0% plan on any day, so the few that are in question are settled day by day. */
+function urgentDeadlineCounter(ledger: Ledger, first: Day, last: Day): (day: Day) => number {
+  const debts = openDeadlines(ledger, last)
+    .filter(({ date, urgency }) => date >= first && urgency !== 'normal' && urgency !== 'soon')
+    .map(({ debt }) => debt);
+  const ids = new Set(debts.map(({ id }) => id));
+  const nearing = {
+    ...ledger,
+    debts,
+    installments: ledger.installments.filter((row) => ids.has(row.debtId)),
+  };
+  return (day) =>
+    openDeadlines(settle(nearing, day), day).filter(
+      ({ urgency }) => urgency === 'urgent' || urgency === 'critical',
+    ).length;
+}
+
+/** Of the next 14 reminder times, those with something to say if the user does nothing until then. */
+export function planReminders(ledger: Ledger, now: Date): PlannedReminder[] {
+  // Built from each day's wall clock, so it holds across a clock change.
+  const timeOn = (day: Day): Date => new Date(`${day}T${ledger.settings.reminderTime}:00`);
+  const today = dayOfDate(now);
+  const first = timeOn(today) > now ? today : plusDays(today, 1);
+  const last = plusDays(first, DAYS_AHEAD - 1);
+
+  // What is overdue on the last day was overdue from the day after its date, so one book serves all 14.
+  const book = openMonthBook(settle(ledger, last), last);
+  const itemsByDay = groupedBy(itemsBetween(book, first, last), ({ date }) => date);
+  const paydays = ledger.paydays.flatMap((payday) => paydayDates(payday, first, last));
+  const deadlinesOn = urgentDeadlineCounter(ledger, first, last);
+
+  return Array.from({ length: DAYS_AHEAD }, (_, index): PlannedReminder => {
+    const day = plusDays(first, index);
+    const items = itemsByDay.get(day) ?? [];
+    return {
+      at: timeOn(day),
+      counts: {
+        due: items.filter(isToPay).length,
+        automatic: items.filter(chargesItself).length,
+        overdue: book.overdue().filter(({ date }) => date < day).length,
+        deadlines: deadlinesOn(day),
+        paydays: paydays.filter((date) => date === day).length,
+      },
+    };
+  }).filter(({ counts }) => TRIGGERS.some((trigger) => counts[trigger] > 0));
+}
