@@ -1,0 +1,188 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+const root = resolve(__dirname, '../..');
+// A copy, so that an android/ or ios/ folder left by an earlier build plays no part.
+const project = mkdtempSync(join(tmpdir(), 'native-config-'));
+
+const run = (cwd, tool, args, APP_VARIANT = '') =>
+  execFileSync(process.execPath, [require.resolve(`expo/bin/${tool}`), ...args.split(' ')], {
+    cwd,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', APP_VARIANT },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+
+const introspect = (variant) =>
+  JSON.parse(run(project, 'cli', 'config --type introspect --json', variant))._internal.modResults;
+const linked = (command) => JSON.parse(run(root, 'autolinking', `${command} --json`));
+const generated = (path) => readFileSync(join(project, path), 'utf8');
+const matches = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found);
+const named = (nodes, attribute = 'name') => nodes.map(({ $ }) => $[`android:${attribute}`]);
+
+// What each Maven dependency's own manifest adds. These cannot be read here: check them against a built APK.
+const MAVEN_PERMISSIONS = {
+  'com.google.firebase:firebase-messaging': [
+    'android.permission.INTERNET',
+    'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.WAKE_LOCK',
+    'com.google.android.c2dm.permission.RECEIVE',
+  ],
+  'com.android.installreferrer:installreferrer': [
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  ],
+  'me.leolin:ShortcutBadger': [
+    'android.permission.READ_APP_BADGE',
+    'com.anddoes.launcher.permission.UPDATE_COUNT',
+    'com.majeur.launcher.permission.UPDATE_BADGE',
+    'com.sonyericsson.home.permission.BROADCAST_BADGE',
+    'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+    ...Object.entries({
+      'com.htc.launcher': ['READ_SETTINGS', 'UPDATE_SHORTCUT'],
+      'com.huawei.android.launcher': ['CHANGE_BADGE', 'READ_SETTINGS', 'WRITE_SETTINGS'],
+      'com.oppo.launcher': ['READ_SETTINGS', 'WRITE_SETTINGS'],
+      'com.sec.android.provider.badge': ['READ', 'WRITE'],
+      'me.everything.badger': ['BADGE_COUNT_READ', 'BADGE_COUNT_WRITE'],
+    }).flatMap(([owner, names]) => names.map((name) => `${owner}.permission.${name}`)),
+  ],
+};
+// Toolkits, and plain Java libraries that have no manifest.
+const ADDS_NO_PERMISSION =
+  /^(androidx\.|org\.jetbrains\.|com\.facebook\.|com\.squareup\.|commons-|org\.brotli|io\.github\.lukmccall|com\.google\.(android\.material|code\.gson))/;
+
+let release, development, androidFolders;
+
+const inLibraries = (paths, pattern) =>
+  androidFolders
+    .flatMap((folder) => paths.map((path) => join(folder, path)))
+    .filter(existsSync)
+    .flatMap((file) => matches(readFileSync(file, 'utf8'), pattern));
+
+function mergedPermissions({ android }) {
+  const own = android.manifest.manifest['uses-permission'];
+  const removed = named(own.filter(({ $ }) => $['tools:node'] === 'remove'));
+  const asked = [
+    ...named(own),
+    ...inLibraries(['src/main/AndroidManifest.xml'], /<uses-permission[^>]*android:name="([^"]+)"/g),
+    ...Object.values(MAVEN_PERMISSIONS).flat(),
+  ];
+  return [...new Set(asked)].filter((name) => !removed.includes(name)).sort();
+}
+
+beforeAll(() => {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+    cpSync(join(root, name), join(project, name), { recursive: true });
+  }
+  symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'), 'junction');
+  release = introspect();
+  development = introspect('development');
+  run(project, 'cli', 'prebuild --no-install', 'development');
+  androidFolders = [
+    ...linked('resolve -p android').modules.flatMap(({ projects = [] }) => projects),
+    ...Object.values(linked('react-native-config -p android').dependencies).map((it) => it.platforms.android),
+  ].map(({ sourceDir }) => sourceDir);
+}, 180_000);
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('Android', () => {
+  const PERMISSIONS = [
+    // expo-screen-capture registers for it at start-up, and Android 14 would end the app without it.
+    'android.permission.DETECT_SCREEN_CAPTURE',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.RECEIVE_BOOT_COMPLETED',
+    'android.permission.USE_BIOMETRIC',
+    'android.permission.USE_FINGERPRINT',
+    'android.permission.VIBRATE',
+  ];
+  const application = () => release.android.manifest.manifest.application[0];
+
+  it('has exactly these permissions once the libraries are merged in', () => {
+    expect(mergedPermissions(release)).toEqual(PERMISSIONS);
+  });
+
+  it('adds only INTERNET for development, and takes it out again if that project is built for release', () => {
+    expect(mergedPermissions(development)).toEqual([...PERMISSIONS, 'android.permission.INTERNET'].sort());
+    expect(generated('android/app/src/release/AndroidManifest.xml')).toContain(
+      'android:name="android.permission.INTERNET" tools:node="remove"',
+    );
+  });
+
+  it('has no Maven dependency whose permissions are unaccounted for', () => {
+    const artifacts = inLibraries(
+      ['build.gradle', 'build.gradle.kts'],
+      /^\s*(?:implementation|api)[\s(]+["']([\w.-]+:[\w.-]+)/gm,
+    );
+    expect(new Set(artifacts.filter((name) => !ADDS_NO_PERMISSION.test(name)))).toEqual(
+      new Set(Object.keys(MAVEN_PERMISSIONS)),
+    );
+  });
+
+  it('keeps every file out of cloud backup and device transfer', () => {
+    expect(application().$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
+    const rules = generated('android/app/src/main/res/xml/data_extraction_rules.xml');
+    for (const route of ['cloud-backup', 'device-transfer']) {
+      expect(matches(rules.split(route)[1], /<exclude domain="(\w+)" path="\."/g)).toEqual([
+        'root',
+        'file',
+        'database',
+        'sharedpref',
+        'external',
+      ]);
+    }
+  });
+
+  it('takes shared text, and one image or file', () => {
+    const shares = application()
+      .activity.flatMap((activity) => activity['intent-filter'])
+      .filter(({ action }) => /SEND/.test(named(action)))
+      .map(({ action, data }) => [...named(action), ...named(data, 'mimeType')]);
+    expect(shares).toEqual([
+      ['android.intent.action.SEND', 'text/plain', 'image/*', 'application/*', 'message/rfc822'],
+    ]);
+  });
+
+  it('has over-the-air updates off', () => {
+    expect(application()['meta-data']).toContainEqual({
+      $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
+    });
+  });
+});
+
+describe('iOS', () => {
+  it("has one entitlement, the share extension's app group", () => {
+    expect(release.ios.entitlements).toEqual({
+      'com.apple.security.application-groups': ['group.app.paylater.debttracker'],
+    });
+  });
+
+  it('asks only for Face ID, never runs in the background and does not expose its files', () => {
+    const keys = Object.keys(release.ios.infoPlist);
+    expect(keys.filter((key) => /UsageDescription|BackgroundModes|FileSharing|InPlace/.test(key))).toEqual([
+      'NSFaceIDUsageDescription',
+    ]);
+  });
+
+  it('takes shared text, and one link, image or file', () => {
+    const info = generated('ios/PayLaterTracker/ShareExtension-Info.plist').replace(/\s/g, '');
+    expect(matches(info, /NSExtensionActivationSupports(\w+)<\/key>(?:<true\/>|<integer>1<)/g)).toEqual([
+      'Text',
+      'WebURLWithMaxCount',
+      'ImageWithMaxCount',
+      'FileWithMaxCount',
+    ]);
+  });
+
+  it('links the module that keeps the database out of iCloud backup, and no updater', () => {
+    const { modules } = linked('resolve -p apple');
+    expect(modules.flatMap((module) => module.appDelegateSubscribers)).toContain('NoCloudBackupSubscriber');
+    expect(modules.map(({ packageName }) => packageName)).not.toContain('expo-updates');
+    expect(release.ios.expoPlist.EXUpdatesEnabled).toBe(false);
+  });
+});
