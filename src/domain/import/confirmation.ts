@@ -14,7 +14,7 @@ export interface ConfirmationFields {
   kind?: PlanKind;
   /** All that the person will pay: the checkout payment, fees and interest included. */
   amountCents?: number;
-  /** Absent when the text shows none; amounts are then in the minor unit of the locale's currency. */
+  /** Absent when the text shows none; amounts are then in the minor unit of the context's currency. */
   currency?: string;
   /** Includes the checkout payment. */
   count?: number;
@@ -50,4 +50,6 @@ export interface Confirmation extends ConfirmationFields {
 export interface ReadingContext {
   today: Day;
   locale: string;
+  /** The ledger's. It only gives the decimals (otherwise 2) of a text that names no currency. */
+  currency?: string;
 }

@@ -1,0 +1,84 @@
+import type { Interval } from '../../dates/repeat';
+import { allMatches } from '../text/phrases';
+import { sentenceAround } from '../text/sentences';
+import { blank, byStart, mask, type Span, spanOf, textBefore } from '../text/spans';
+import { lengthOf, numberOf } from '../words/common';
+import { COUNT_PHRASES, type CountKind, EVERY_SO_OFTEN, IMPLIED_INTERVALS, NAMED_INTERVALS, OTHER_PERIOD, OTHER_THING_RECURS, PERIOD, PLAN_LENGTH, RATE } from '../words/terms';
+
+export interface IntervalMention extends Span {
+  interval: Interval;
+}
+
+export interface CountMention extends Span {
+  count: number;
+  kind: CountKind;
+}
+
+export interface Percentage extends Span {
+  value: number;
+  isRate: boolean;
+}
+
+const PERCENTAGE = /(?<![\d.,])(\d{1,3}(?:[.,]\d{1,3})?) ?(?:%|percent\b)/;
+const NEARBY = 24;
+
+export function findPercentages(text: string): Percentage[] {
+  return allMatches(PERCENTAGE, text).map((match) => {
+    const span = spanOf(match);
+    const sentence = sentenceAround(text, span.start, 3 * NEARBY);
+    const words = text.slice(sentence.start === span.start ? Math.max(0, span.start - NEARBY) : sentence.start, sentence.end);
+    const isShare = /^ (?:down|off|deposit|of|up.?front|cash|back|gst|vat|tax|today|paid|\()/.test(text.slice(span.end, span.end + 10));
+    return { ...span, value: Number(match[1]!.replace(',', '.')), isRate: !isShare && RATE.test(words) };
+  });
+}
+
+const named = (text: string, [words, interval]: [RegExp, Interval]): IntervalMention[] =>
+  allMatches(words, text).map((match) => ({ ...spanOf(match), interval }));
+
+/** Counted intervals come first: "every 30 days" is more exact than "monthly". */
+export function findIntervals(text: string): IntervalMention[] {
+  let rest = text;
+  const mentions: IntervalMention[] = [];
+  const take = (found: IntervalMention[]): void => {
+    mentions.push(...found);
+    rest = mask(rest, found, 'I');
+  };
+  take(
+    allMatches(EVERY_SO_OFTEN, text).map((match) => {
+      const number = match[1] ?? match[3] ?? '1';
+      return { ...spanOf(match), interval: lengthOf(/other|second/.test(number) ? 2 : numberOf(number), match[2] ?? match[4]!) };
+    }),
+  );
+  for (const entry of NAMED_INTERVALS) take(named(rest, entry));
+  return mentions;
+}
+
+export const findImpliedIntervals = (text: string): IntervalMention[] => IMPLIED_INTERVALS.flatMap((entry) => named(text, entry));
+
+export const isAboutPayments = (text: string, { start, end }: Span): boolean =>
+  !OTHER_THING_RECURS.before.test(textBefore(text, start, NEARBY)) && !OTHER_THING_RECURS.after.test(text.slice(end, end + NEARBY));
+
+export function findCounts(text: string): CountMention[] {
+  let rest = text;
+  const mentions: CountMention[] = [];
+  for (const [kind, words] of COUNT_PHRASES) {
+    const found = allMatches(words, rest).map((match) => ({ ...spanOf(match), kind, count: numberOf(match.slice(1).find(Boolean)!) }));
+    mentions.push(...found);
+    // "2 of 4 paid" holds two counts.
+    if (kind !== 'paid') rest = blank(rest, found);
+  }
+  return mentions.sort(byStart);
+}
+
+/** How long the plan or its promotion runs: "over 6 weeks", "12-month term". */
+export function findPlanLengths(text: string): IntervalMention[] {
+  return allMatches(PERIOD, text).flatMap((match) => {
+    const span = spanOf(match);
+    const after = text.slice(span.end, span.end + NEARBY);
+    const before = textBefore(text, span.start, NEARBY);
+    const isOwnCell = /(?:^|[\n\t])$/.test(before) && /^(?:[\n\t]|$)/.test(after);
+    const isLength = match[3] || isOwnCell || PLAN_LENGTH.before.test(before) || PLAN_LENGTH.after.test(after);
+    if (!isLength || OTHER_PERIOD.test(after)) return [];
+    return [{ ...span, interval: lengthOf(numberOf(match[1] ?? match[4]!), match[2] ?? match[3]!) }];
+  });
+}

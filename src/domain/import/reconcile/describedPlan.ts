@@ -1,0 +1,47 @@
+import { nthDate } from '../../dates/repeat';
+import { MAX_PAYMENTS } from '../../limits';
+import { sumCents } from '../../money/sums';
+import type { ListedPayment } from '../confirmation';
+import type { Clues } from './clues';
+import { finding, type Findings } from './findings';
+import { bestSplit, type Split } from './split';
+import { type Timing, timingOf } from './timing';
+import { statedTotal } from './total';
+
+/** Each payment's amount, if the stated ones add up to the total exactly. */
+function amountsOf({ count, each, firstCents, lastCents, total }: Split): number[] | undefined {
+  if (!total.cents || count > MAX_PAYMENTS) return undefined;
+  const first = firstCents === undefined ? undefined : firstCents + (each ? total.addToFirst + total.addToEach : 0);
+  const opening = first ?? (total.cents - total.addToFirst) / count + total.addToFirst;
+  const regular = each ? each.cents + total.addToEach : (total.cents - opening) / (count - 1);
+  const amounts = Array.from({ length: count }, () => regular);
+  if (lastCents !== undefined) amounts[count - 1] = lastCents + total.addToEach;
+  amounts[0] = opening;
+  const addsUp = sumCents(amounts.map((amountCents) => ({ amountCents }))) === total.cents;
+  return addsUp && amounts.every(Number.isInteger) ? amounts : undefined;
+}
+
+/** Even payments at even steps need no list: the terms say it all. */
+function unevenSchedule(split: Split, { firstDate, interval, restart }: Timing): ListedPayment[] | undefined {
+  const amounts = amountsOf(split);
+  if (!amounts || !firstDate || (!restart && (!interval || new Set(amounts).size === 1))) return undefined;
+  return amounts.map((amountCents, index) => ({
+    amountCents,
+    date: index === 0 ? firstDate.value : restart ? nthDate(restart.day, restart.interval, index - 1) : nthDate(firstDate.value, interval!.value, index),
+  }));
+}
+
+/** The plan, when the text gives terms rather than a list: "4 payments of $30, every 2 weeks from today". */
+export function describedPlan(clues: Clues): Findings {
+  const split = bestSplit(clues);
+  const timing = timingOf(clues, split);
+  const total = split?.total ?? statedTotal(clues.bill, undefined, 0);
+  const payments = split && unevenSchedule(split, timing);
+  return {
+    amountCents: finding(total.cents, total.source ?? split?.each),
+    count: finding(split?.count, split?.countSource),
+    firstDate: timing.firstDate,
+    interval: timing.interval,
+    schedule: payments && { value: payments, from: [], guess: timing.firstDate?.guess },
+  };
+}

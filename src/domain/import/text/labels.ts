@@ -1,0 +1,93 @@
+import { FILLER, QUALIFIER } from '../words/common';
+import { allMatches, pattern } from './phrases';
+import { lastSentenceStart, SENTENCE_END } from './sentences';
+import { type Mark, type Span, textBefore } from './spans';
+
+/** The words around a figure that say what it is. */
+export interface Label {
+  before: string;
+  after: string;
+}
+
+/** The phrases that give a figure a role: anywhere in the words before it, or right after it. */
+export interface RoleWords<Role> {
+  role: Role;
+  before?: RegExp;
+  after?: RegExp;
+}
+
+const REACH = 110;
+const LINES_ABOVE = 3;
+const CLAUSE_BREAK = /[,;(+\t]| - | (?:and|then|plus|with|y|e|mas|mais|luego) /;
+const EVERY_FILLER = new RegExp(FILLER.source, 'g');
+const EVERY_QUALIFIER = new RegExp(QUALIFIER.source, 'g');
+const END_OF_AFTER = pattern`${SENTENCE_END.source}|\n`;
+
+const saysNothing = (words: string): boolean => !/[a-z]{2}/.test(words.replace(EVERY_FILLER, ''));
+
+/** The heading of each table cell, by the cell's position. */
+function columnHeadings(text: string): Map<number, string> {
+  const headings = new Map<number, string>();
+  let header: string[] = [];
+  let lineStart = 0;
+  for (const line of text.split('\n')) {
+    const cells = line.split('\t');
+    if (!/[A-Z\d]/.test(line)) header = cells;
+    else if (cells.length !== header.length || cells.length < 2) header = [];
+    // Two columns are more often "label, value" than a table.
+    else if (cells.length > 2 || saysNothing(line)) {
+      let cellStart = lineStart;
+      cells.forEach((cell, column) => {
+        headings.set(cellStart, header[column]!);
+        cellStart += cell.length + 1;
+      });
+    }
+    lineStart += line.length + 1;
+  }
+  return headings;
+}
+
+function wordsBefore(text: string, start: number, mark: Mark): string {
+  let window = textBefore(text, start, REACH);
+  const previous = window.lastIndexOf(mark);
+  if (previous >= 0) {
+    // The rest of the previous figure's clause is about that figure.
+    window = window.slice(previous + 1).replace(/^_+/, '');
+    const lineEnd = window.indexOf('\n');
+    window = window.slice(lineEnd >= 0 ? lineEnd : Math.max(0, window.search(CLAUSE_BREAK)));
+  }
+  let from = lastSentenceStart(window);
+  for (let lines = 0; lines < LINES_ABOVE && window[from - 1] === '\n' && saysNothing(window.slice(from)); lines++) {
+    from = lastSentenceStart(window.slice(0, from - 1));
+  }
+  return window.slice(from).replace(EVERY_QUALIFIER, '');
+}
+
+/** Labels figures in a text whose figures are all masked. */
+export function labeller(text: string): (figure: Span, mark: Mark) => Label {
+  const headings = columnHeadings(text);
+  return ({ start, end }, mark) => {
+    const after = text.slice(end, end + REACH / 2);
+    const before = wordsBefore(text, start, mark);
+    const heading = headings.get(start);
+    return {
+      before: heading === undefined || saysNothing(heading) ? before : heading,
+      after: after.split(END_OF_AFTER, 1)[0]!,
+    };
+  };
+}
+
+/** The role whose phrase is nearest. A label that touches the figure beats the words after it. */
+export function roleOf<Role>(label: Label, vocabulary: RoleWords<Role>[]): Role | undefined {
+  let nearest: { role: Role; end: number; length: number } | undefined;
+  for (const { role, before } of vocabulary) {
+    const match = before && allMatches(before, label.before).at(-1);
+    if (!match) continue;
+    const { length } = match[0];
+    const end = match.index + length;
+    if (!nearest || end > nearest.end || (end === nearest.end && length > nearest.length)) nearest = { role, end, length };
+  }
+  const touches = nearest && /^[^a-z]*(?:(?:of|is|de) )?$/.test(label.before.slice(nearest.end));
+  const following = touches ? undefined : vocabulary.find(({ after }) => after?.test(label.after));
+  return following?.role ?? nearest?.role;
+}

@@ -1,0 +1,22 @@
+import { allMatches, anyOf, pattern } from './phrases';
+import { type Span, textBefore } from './spans';
+
+const ABBREVIATION = anyOf`
+  rs, no, nos, min, max, approx, est, incl, inc, excl, ref, amt, pmt, pymt, inst, mr, mrs, ms, dr, st, sr, sra
+  e\.g, p\.a, a\.m, p\.m, aprox, venc, vto, 1\.o, 1\.a
+`;
+export const SENTENCE_END = pattern`[.!?](?=[ \t])(?<!\b${ABBREVIATION}\.)`;
+const SENTENCE_OR_LINE_END = pattern`${SENTENCE_END.source}|\n`;
+
+/** Where the last sentence of a text starts. */
+export function lastSentenceStart(text: string): number {
+  return (allMatches(SENTENCE_OR_LINE_END, text).at(-1)?.index ?? -1) + 1;
+}
+
+/** The sentence or line around a position, cut to `reach` characters on each side. */
+export function sentenceAround(text: string, at: number, reach: number): Span {
+  const before = textBefore(text, at, reach);
+  const after = text.slice(at, at + reach);
+  const end = after.search(SENTENCE_OR_LINE_END);
+  return { start: at - before.length + lastSentenceStart(before), end: at + (end < 0 ? after.length : end) };
+}
