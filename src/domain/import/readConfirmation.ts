@@ -1,4 +1,9 @@
-import { type Confirmation, type ConfirmationField, MAX_TEXT_LENGTH, type ReadingContext } from './confirmation';
+import {
+  type Confirmation,
+  type ConfirmationField,
+  MAX_TEXT_LENGTH,
+  type ReadingContext,
+} from './confirmation';
 import { gatherFacts } from './find/facts';
 import { findLender } from './find/lender';
 import { cluesFrom } from './reconcile/clues';
@@ -19,7 +24,8 @@ function asConfirmation(findings: Findings, { inOriginal }: NormalText): Confirm
     if (!found) continue;
     Object.assign(confirmation, { [field]: found.value });
     if (found.guess) (confirmation.guessed ??= {})[field] = found.guess;
-    for (const span of found.from) if (span) (confirmation.sources ??= []).push({ field, ...inOriginal(span) });
+    for (const span of found.from)
+      if (span) (confirmation.sources ??= []).push({ field, ...inOriginal(span) });
   }
   return confirmation;
 }
@@ -32,8 +38,15 @@ export function readConfirmation(text: string, context: ReadingContext): Confirm
   const clues = cluesFrom(gatherFacts(folded, context));
   const lender = findLender(clues.text);
 
-  const terms = promoPlan(clues, folded) ?? listedPlan(clues) ?? singlePayment(clues, folded, Boolean(lender)) ?? describedPlan(clues);
+  const terms =
+    promoPlan(clues, folded) ??
+    listedPlan(clues) ??
+    singlePayment(clues, folded, Boolean(lender)) ??
+    describedPlan(clues);
   const plan = withinLimits(terms, clues.currency ?? context.currency ?? 'USD');
   if (!isPlan(clues, folded, plan, lender)) return {};
-  return asConfirmation({ ...partiesOf(clues.text, cased, lender), ...plan, currency: finding(clues.currency) }, normal);
+  return asConfirmation(
+    { ...partiesOf(clues.text, cased, lender), ...plan, currency: finding(clues.currency) },
+    normal,
+  );
 }

@@ -17,7 +17,9 @@ interface Figure extends Span {
   sign?: string;
 }
 
-const SIGNS = [...CURRENCY_SIGNS.keys(), ...LOCAL_SIGNS.keys(), ...CURRENCY_CODES].sort((a, b) => b.length - a.length);
+const SIGNS = [...CURRENCY_SIGNS.keys(), ...LOCAL_SIGNS.keys(), ...CURRENCY_CODES].sort(
+  (a, b) => b.length - a.length,
+);
 const anySign = (signs: string[]): string => signs.map((sign) => sign.replace(/[$.]/g, '\\$&')).join('|');
 const SIGN_BEFORE = pattern`(?:(?<![a-z])|(?=[^a-z]))(?:(${CURRENCY_CODES.join('|')}) ?\$|(${anySign(SIGNS.filter((sign) => !/^[a-z]{4}/.test(sign)))}))(?<!\br(?= )) ?$`;
 const SIGN_AFTER = pattern`^ ?(${anySign(SIGNS.filter((sign) => !/^(?:r|rm|rp\.?|s\/\.?)$/.test(sign)))})(?![a-z\d])`;
@@ -39,7 +41,9 @@ function figureAt(text: string, match: RegExpExecArray, previousEnd: number): Fi
   const prefix = /[^\d\s] ?$/.test(before) ? SIGN_BEFORE.exec(before) : null;
   const suffix = prefix ? null : SIGN_AFTER.exec(after);
   // In "Jan 20 EUR 30" the sign belongs to the next figure.
-  const isOwnSuffix = suffix && (HAS_CENTS.test(digits) || !/^ \d+(?:[.,]\d|\s*$|\s[^a-z\d])/.test(after.slice(suffix[0].length)));
+  const isOwnSuffix =
+    suffix &&
+    (HAS_CENTS.test(digits) || !/^ \d+(?:[.,]\d|\s*$|\s[^a-z\d])/.test(after.slice(suffix[0].length)));
   if (prefix || isOwnSuffix) {
     const signEnd = end + (suffix?.[0].length ?? 0);
     const code = CODE_AFTER.exec(text.slice(signEnd, signEnd + LONGEST_SIGN));
@@ -47,7 +51,10 @@ function figureAt(text: string, match: RegExpExecArray, previousEnd: number): Fi
     return { digits, sign, start: start - (prefix?.[0].length ?? 0), end: signEnd + (code?.[0].length ?? 0) };
   }
   if (NOT_MONEY_AFTER.test(after) || DOTTED_DATE.test(digits) || /[a-wyz#/]$/.test(before)) return undefined;
-  const isMoney = HAS_CENTS.test(digits) || (!/^ [a-z]/.test(after.replace(/^ (?:in|every|each|from|starting)\b/, '')) && MONEY_BEFORE.test(textBefore(text, start, 24)));
+  const isMoney =
+    HAS_CENTS.test(digits) ||
+    (!/^ [a-z]/.test(after.replace(/^ (?:in|every|each|from|starting)\b/, '')) &&
+      MONEY_BEFORE.test(textBefore(text, start, 24)));
   return isMoney ? { digits, start, end } : undefined;
 }
 
@@ -67,14 +74,22 @@ function mainCurrency(figures: Figure[], locale: string): string | undefined {
   if (!local[0]) return named;
   const { fallback, byRegion } = local[0];
   if (named && (namedVotes > local.length || named === fallback || byRegion.includes(named))) return named;
-  return byRegion.split(' ').find((entry) => entry.startsWith(`${regionOf(locale)}:`))?.slice(3) ?? fallback;
+  return (
+    byRegion
+      .split(' ')
+      .find((entry) => entry.startsWith(`${regionOf(locale)}:`))
+      ?.slice(3) ?? fallback
+  );
 }
 
 /** No price has three decimals, so "1,200" and "1.200" are both thousands, whatever the phone's locale. */
 const styleOf = (digits: string, currency: string): string =>
   decimalsOf(currency) < 3 && /\.\d{3}$/.test(digits) ? 'de' : 'en';
 
-export function findAmounts(text: string, context: ReadingContext): { amounts: WrittenAmount[]; currency?: string } {
+export function findAmounts(
+  text: string,
+  context: ReadingContext,
+): { amounts: WrittenAmount[]; currency?: string } {
   const figures: Figure[] = [];
   for (const match of allMatches(FIGURE, text)) {
     const figure = figureAt(text, match, figures.at(-1)?.end ?? 0);

@@ -15,7 +15,11 @@ const LONGEST_STEP = 95;
 const USUAL_GAPS = [7, 14, 15, 28, 29, 30, 31];
 
 /** The day that a written date means; undefined if there is no such day. */
-export function dayOf(date: WrittenDate, isMonthFirst: boolean, { today, previous, tense }: YearClues): Day | undefined {
+export function dayOf(
+  date: WrittenDate,
+  isMonthFirst: boolean,
+  { today, previous, tense }: YearClues,
+): Day | undefined {
   const [month, day] = date.isAllFigures && isMonthFirst ? [date.day, date.month] : [date.month, date.day];
   if (date.year) return dayFromParts(date.year, month, day) ?? undefined;
 
@@ -26,7 +30,9 @@ export function dayOf(date: WrittenDate, isMonthFirst: boolean, { today, previou
   return (
     days.find((each) => previous && each >= previous && daysBetween(previous, each) <= LONGEST_STEP) ??
     days.slice(0, 2).find((each) => weekdayOf(each) === date.weekday) ??
-    days.find((each) => (tense === 'future' ? each > today : tense === 'past' && daysBetween(today, each) < LONGEST_STEP)) ??
+    days.find((each) =>
+      tense === 'future' ? each > today : tense === 'past' && daysBetween(today, each) < LONGEST_STEP,
+    ) ??
     days[0]
   );
 }
@@ -46,7 +52,12 @@ function senseOf(dates: WrittenDate[], isMonthFirst: boolean, today: Day): numbe
 }
 
 /** Whether 03/10 is in March: as the text's own hint or its other dates show, otherwise as the locale has it. */
-export function dayMonthOrder(text: string, dates: WrittenDate[], today: Day, locale: string): { isMonthFirst: boolean; isGuess: boolean } {
+export function dayMonthOrder(
+  text: string,
+  dates: WrittenDate[],
+  today: Day,
+  locale: string,
+): { isMonthFirst: boolean; isGuess: boolean } {
   const byLocale = MONTH_FIRST_REGIONS.includes(regionOf(locale) ?? '') && !locale.startsWith('fr');
   if (!dates.some(({ isAllFigures }) => isAllFigures)) return { isMonthFirst: byLocale, isGuess: false };
   const hint = /\b(?:dd[/-]mm|mm[/-]dd)\b/.exec(text)?.[0];

@@ -1,21 +1,25 @@
 import type { Day } from '../../dates/day';
 import type { ReadingContext } from '../confirmation';
-import { type Label, labeller, roleOf } from '../text/labels';
+import { labeller } from '../text/labels';
 import { withoutSmallPrint } from '../text/smallPrint';
-import { mask, type Span, textBefore } from '../text/spans';
-import { AMOUNT_WORDS, type AmountRole, INCLUDED, NEGATIVE_SIGN, WAIVED } from '../words/amounts';
+import { type Mark, mask, type Span } from '../text/spans';
+import type { AmountRole } from '../words/amounts';
+import { type AmountMention, labelAmounts } from './amountRoles';
 import { findAmounts } from './amounts';
 import { type DateMention, readDates } from './dates';
 import { findRelativeDates } from './relativeDates';
-import { type CountMention, findCounts, findImpliedIntervals, findIntervals, findPercentages, findPlanLengths, type IntervalMention, isAboutPayments, type Percentage } from './terms';
+import {
+  type CountMention,
+  findCounts,
+  findImpliedIntervals,
+  findIntervals,
+  findPercentages,
+  findPlanLengths,
+  type IntervalMention,
+  isAboutPayments,
+  type Percentage,
+} from './terms';
 import { findWrittenDates } from './writtenDates';
-
-export interface AmountMention extends Span {
-  cents: number;
-  role: AmountRole;
-  /** Of a fee: the text says that the other figures contain it. */
-  isIncluded: boolean;
-}
 
 /** Every figure outside the small print, with what its label says it is. */
 export interface Facts {
@@ -35,16 +39,9 @@ export interface Facts {
 // Far more than the longest schedule has. It bounds the work on a text that is nothing but figures.
 const MOST_FIGURES = 1_000;
 
-function amountRole(text: string, amount: Span, label: Label): AmountRole {
-  const role = roleOf(label, AMOUNT_WORDS) ?? 'unlabelled';
-  if (role.startsWith('fee') && WAIVED.test(`${label.before} ${label.after}`)) return 'unrelated';
-  const isTakenOff = role === 'unlabelled' && NEGATIVE_SIGN.test(textBefore(text, amount.start, 2)) && !/D/.test(label.before + label.after);
-  return isTakenOff ? 'deduction' : role;
-}
-
 export function gatherFacts(folded: string, context: ReadingContext): Facts {
   let text = withoutSmallPrint(folded);
-  const take = <Found extends Span>(found: Found[], mark: Parameters<typeof mask>[2]): Found[] => {
+  const take = <Found extends Span>(found: Found[], mark: Mark): Found[] => {
     text = mask(text, found, mark);
     return found.slice(0, MOST_FIGURES);
   };
@@ -56,15 +53,12 @@ export function gatherFacts(folded: string, context: ReadingContext): Facts {
   const relativeDates = take(findRelativeDates(text), 'D');
 
   const labelOf = labeller(text);
-  const amounts = written.flatMap(({ start, end, cents }): AmountMention[] => {
-    if (cents === undefined) return [];
-    const label = labelOf({ start, end }, 'A');
-    const role = amountRole(text, { start, end }, label);
-    const isIncluded = role.startsWith('fee') && INCLUDED.test(`${label.before} ${label.after}`);
-    return [{ start, end, cents, role, isIncluded }];
-  });
-  const otherAmountEnds = new Set(amounts.filter(({ role }) => role === 'unrelated' || role.startsWith('fee')).map(({ end }) => end));
-  const isOfOtherAmount = ({ start }: Span): boolean => otherAmountEnds.has(start) || otherAmountEnds.has(start - 1);
+  const amounts = labelAmounts(text, written, (span) => labelOf(span, 'A'));
+  const otherAmountEnds = new Set(
+    amounts.filter(({ role }) => role === 'unrelated' || role.startsWith('fee')).map(({ end }) => end),
+  );
+  const isOfOtherAmount = ({ start }: Span): boolean =>
+    otherAmountEnds.has(start) || otherAmountEnds.has(start - 1);
 
   return {
     text,
@@ -72,7 +66,10 @@ export function gatherFacts(folded: string, context: ReadingContext): Facts {
     amounts,
     ...readDates(text, [...writtenDates, ...relativeDates], (span) => labelOf(span, 'D'), context),
     counts: findCounts(text).slice(0, MOST_FIGURES),
-    intervals: [...intervals.filter((found) => isAboutPayments(text, found) && !isOfOtherAmount(found)), ...findImpliedIntervals(text)],
+    intervals: [
+      ...intervals.filter((found) => isAboutPayments(text, found) && !isOfOtherAmount(found)),
+      ...findImpliedIntervals(text),
+    ],
     planLengths: findPlanLengths(text),
     percentages,
   };
@@ -81,5 +78,10 @@ export function gatherFacts(folded: string, context: ReadingContext): Facts {
 /** The amounts above zero that have one of these roles, in the roles' order, each value once. */
 export function amountsAs(facts: Facts, ...roles: AmountRole[]): AmountMention[] {
   const seen = new Set<number>();
-  return roles.flatMap((role) => facts.amounts.filter((amount) => amount.role === role && amount.cents > 0 && !seen.has(amount.cents) && seen.add(amount.cents)));
+  return roles.flatMap((role) =>
+    facts.amounts.filter(
+      (amount) =>
+        amount.role === role && amount.cents > 0 && !seen.has(amount.cents) && seen.add(amount.cents),
+    ),
+  );
 }

@@ -38,7 +38,9 @@ export function findLender(text: string): LenderMention | undefined {
       const before = textBefore(text, start, 30);
       if (!match || GREETING.test(before)) continue;
       const end = start + match[0].length;
-      const isBackground = IN_THE_BACKGROUND.before.test(before) || (type === 'bank' && IN_THE_BACKGROUND.after.test(text.slice(end, end + 20)));
+      const isBackground =
+        IN_THE_BACKGROUND.before.test(before) ||
+        (type === 'bank' && IN_THE_BACKGROUND.after.test(text.slice(end, end + 20)));
       const rank = isBackground ? BACKGROUND_RANK : RANKS[type];
       if (!best || rank < best.rank) best = { mention: { name, type, start, end }, rank };
       break;

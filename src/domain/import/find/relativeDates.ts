@@ -28,12 +28,20 @@ function periodAt(text: string, match: RegExpExecArray): RelativeDate | undefine
   const offset = lengthOf(numberOf(number!), unit!);
   const lead = IN.exec(before)?.[0] ?? '';
   // Alone in a cell beside an amount, "4 weeks" is when that amount falls due.
-  const isCell = 'days' in offset && /[\n\t]$/.test(before) && /^(?:[\n\t]|$)/.test(after) && (/_\s$/.test(before) || /^\sA/.test(after)) && !TERM_LABEL.test(before);
+  const isCell =
+    'days' in offset &&
+    /[\n\t]$/.test(before) &&
+    /^(?:[\n\t]|$)/.test(after) &&
+    (/_\s$/.test(before) || /^\sA/.test(after)) &&
+    !TERM_LABEL.test(before);
   const endsList = /\d,? (?:and|&|y|e) $/.test(before);
   // "In 12 months" with no "from now" is as likely the plan's length.
-  const isTerm = 'months' in offset && offset.months > 2 && !/_ (?:due )?in $/.test(before) && !/^ ?:/.test(after);
+  const isTerm =
+    'months' in offset && offset.months > 2 && !/_ (?:due )?in $/.test(before) && !/^ ?:/.test(after);
   const isDate = later || fromNow || endsList || isCell || (lead && !isTerm && !/^quin/.test(unit!));
-  return isDate ? { start: start - lead.length, end, offset, from: later && !endsList ? 'previousDate' : 'today' } : undefined;
+  return isDate
+    ? { start: start - lead.length, end, offset, from: later && !endsList ? 'previousDate' : 'today' }
+    : undefined;
 }
 
 export function findRelativeDates(text: string): RelativeDate[] {
@@ -42,9 +50,21 @@ export function findRelativeDates(text: string): RelativeDate[] {
   return [
     ...periods,
     ...allMatches(NAMED_DAY, text)
-      .map((match): RelativeDate => ({ ...spanOf(match), offset: { days: DAYS_FROM_TODAY.get(match[1] ?? '') ?? 0 }, from: match[1] ? 'today' : 'checkout' }))
+      .map((match): RelativeDate => ({
+        ...spanOf(match),
+        offset: { days: DAYS_FROM_TODAY.get(match[1] ?? '') ?? 0 },
+        from: match[1] ? 'today' : 'checkout',
+      }))
       .filter(({ end }) => !periodEnds.has(end)),
-    ...allMatches(EARLIER_IN_LIST, text).map((match): RelativeDate => ({ ...spanOf(match), offset: lengthOf(+match[0], match[1]!), from: 'today' })),
-    ...allMatches(WEEK_NUMBER, text).map((match): RelativeDate => ({ ...spanOf(match), offset: lengthOf(+(match[2] ?? match[4]!), match[1] ?? match[3]!), from: 'today' })),
+    ...allMatches(EARLIER_IN_LIST, text).map((match): RelativeDate => ({
+      ...spanOf(match),
+      offset: lengthOf(+match[0], match[1]!),
+      from: 'today',
+    })),
+    ...allMatches(WEEK_NUMBER, text).map((match): RelativeDate => ({
+      ...spanOf(match),
+      offset: lengthOf(+(match[2] ?? match[4]!), match[1] ?? match[3]!),
+      from: 'today',
+    })),
   ];
 }

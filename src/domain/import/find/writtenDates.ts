@@ -1,7 +1,7 @@
 import { allMatches, pattern } from '../text/phrases';
 import { mask, type Span, spanOf, textBefore } from '../text/spans';
 import { anyKeyOf, ORDINAL, ordinalOf, PAYMENT } from '../words/common';
-import { MONTHS, WEEKDAYS } from '../words/dates';
+import { DAY_OF_EACH_MONTH, MONTHS, STARTING, WEEKDAYS } from '../words/dates';
 
 /** A calendar date as written. In an all-figure one, `month` and `day` may be the other way round. */
 export interface WrittenDate extends Span {
@@ -20,10 +20,11 @@ const SHORT_YEAR = String.raw`(?:[-/]| '?|(?<=[a-z]))(\d\d)(?![\d:a-z]|,? 20\d\d
 
 const YEAR_FIRST = /\b(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?!\d)/;
 const ALL_FIGURES = /(?<![\d/.-])\b(\d\d?)(?:([-/.])(\d\d?)\2(20\d\d|\d\d)|\/(\d\d?))(?![\d/]|[.-]\d)/;
-const DAY_FIRST = pattern`\b${DAY}(?: of | de | day of |[-/ ]|\. )?${MONTH}(?:[-/]?${FULL_YEAR}|${SHORT_YEAR})?`;
-const MONTH_FIRST = pattern`\b${MONTH}\.?[ -]?(?:the )?${DAY}(?![\d:a-z])(?:-?${FULL_YEAR})?`;
+const DAY_FIRST = pattern`\b${DAY}(?: of | de | day of |[-/ ]|\. |(?<=\n\d\d?)\n)?${MONTH}(?:[-/]?${FULL_YEAR}|${SHORT_YEAR})?`;
+const MONTH_FIRST = pattern`\b${MONTH}\.?(?:[ -]|\n(?=\d\d?[\n,]))?(?:the )?${DAY}(?![\d:a-z])(?:-?${FULL_YEAR})?`;
 const IN_WORDS = pattern`\b(first|second|third|primero|primeiro) (?:of|de) ${MONTH}(?:${FULL_YEAR})?`;
 const WITH_MONTH_NAME = pattern`${DAY_FIRST.source}|${MONTH_FIRST.source}|${IN_WORDS.source}`;
+const STARTING_MONTH = pattern`\b(${STARTING} (?:in |en |em )?)${MONTH}(?:${FULL_YEAR})?`;
 const WEEKDAY_BEFORE = pattern`\b(${anyKeyOf(WEEKDAYS)})\.?,?\s(?:the )?$`;
 const PAYMENT_NUMBER_BEFORE = pattern`(?:${PAYMENT}|${ORDINAL} of|\d of) #?$`;
 // Months that are also English words: "2 out of 4", "1 set of", "payment 2 may be".
@@ -37,17 +38,26 @@ function withMonthNames(text: string, thisYear: number): WrittenDate[] {
     const span = spanOf(match);
     const [, day, month, year, shortYear, month2, day2, year2, dayWord, month3, year3] = match;
     if (month2) return [{ ...span, month: MONTHS.get(month2)!, day: +day2!, year: fullYear(year2) }];
-    if (month3) return [{ ...span, month: MONTHS.get(month3)!, day: ordinalOf(dayWord!), year: fullYear(year3) }];
+    if (month3)
+      return [{ ...span, month: MONTHS.get(month3)!, day: ordinalOf(dayWord!), year: fullYear(year3) }];
     if (NOT_A_MONTH.test(text.slice(span.start, span.end + 8))) return [];
 
     // In "Payment 2 May 7" the first figure numbers the row.
     const monthStart = span.start + match[0].indexOf(month!);
-    const other = text[monthStart - 1] === ' ' && !year ? MONTH_FIRST.exec(text.slice(monthStart, monthStart + 24)) : null;
+    const other =
+      text[monthStart - 1] === ' ' && !year
+        ? MONTH_FIRST.exec(text.slice(monthStart, monthStart + 24))
+        : null;
     const yearsAhead = (fullYear(shortYear) ?? Infinity) - thisYear;
-    const isRowNumber = yearsAhead < -1 || yearsAhead > YEARS_AHEAD || PAYMENT_NUMBER_BEFORE.test(textBefore(text, span.start, 16));
+    const isRowNumber =
+      yearsAhead < -1 ||
+      yearsAhead > YEARS_AHEAD ||
+      PAYMENT_NUMBER_BEFORE.test(textBefore(text, span.start, 16));
     if (other?.index === 0 && isRowNumber && /^\d+\.? $/.test(text.slice(span.start, monthStart))) {
       const end = monthStart + other[0].length;
-      return [{ start: monthStart, end, month: MONTHS.get(month!)!, day: +other[2]!, year: fullYear(other[3]) }];
+      return [
+        { start: monthStart, end, month: MONTHS.get(month!)!, day: +other[2]!, year: fullYear(other[3]) },
+      ];
     }
     return [{ ...span, month: MONTHS.get(month!)!, day: +day!, year: fullYear(year ?? shortYear) }];
   });
@@ -60,12 +70,42 @@ function inFigures(text: string): WrittenDate[] {
     const [figures, first, , second, year, secondOfTwo] = match;
     if (secondOfTwo) {
       // "2/4" numbers a payment when it follows the word, or stands in a run with 1/4 or 3/4.
-      const isInRun = [-1, 1].some((step) => written.has(`${+first! + step}/${secondOfTwo}`)) && written.has(`${secondOfTwo}/${secondOfTwo}`) && !secondOfTwo.startsWith('0');
-      const isNumbered = +first! <= +secondOfTwo && (isInRun || PAYMENT_NUMBER_BEFORE.test(textBefore(text, match.index, 16)) || /^ (?:paid|pag)/.test(text.slice(spanOf(match).end, spanOf(match).end + 5)) && +secondOfTwo <= 6);
+      const isInRun =
+        [-1, 1].some((step) => written.has(`${+first! + step}/${secondOfTwo}`)) &&
+        written.has(`${secondOfTwo}/${secondOfTwo}`) &&
+        !secondOfTwo.startsWith('0');
+      const isNumbered =
+        +first! <= +secondOfTwo &&
+        (isInRun ||
+          PAYMENT_NUMBER_BEFORE.test(textBefore(text, match.index, 16)) ||
+          (/^ (?:paid|pag)/.test(text.slice(spanOf(match).end, spanOf(match).end + 5)) && +secondOfTwo <= 6));
       if (isNumbered || figures === '24/7') return [];
     }
-    return [{ ...spanOf(match), day: +first!, month: +(second ?? secondOfTwo!), year: fullYear(year), isAllFigures: true }];
+    return [
+      {
+        ...spanOf(match),
+        day: +first!,
+        month: +(second ?? secondOfTwo!),
+        year: fullYear(year),
+        isAllFigures: true,
+      },
+    ];
   });
+}
+
+function inTwoParts(text: string): WrittenDate[] {
+  const day = DAY_OF_EACH_MONTH.exec(text);
+  const month = day && STARTING_MONTH.exec(text);
+  if (!month) return [];
+  return [
+    {
+      start: month.index + month[1]!.length,
+      end: spanOf(month).end,
+      month: MONTHS.get(month[2]!)!,
+      day: +(day[1] ?? day[2]!),
+      year: fullYear(month[3]),
+    },
+  ];
 }
 
 function withWeekday(text: string, date: WrittenDate): WrittenDate {
@@ -74,9 +114,16 @@ function withWeekday(text: string, date: WrittenDate): WrittenDate {
 }
 
 export function findWrittenDates(text: string, thisYear: number): WrittenDate[] {
-  const yearFirst = allMatches(YEAR_FIRST, text).map((match) => ({ ...spanOf(match), year: +match[1]!, month: +match[3]!, day: +match[4]! }));
+  const yearFirst = allMatches(YEAR_FIRST, text).map((match) => ({
+    ...spanOf(match),
+    year: +match[1]!,
+    month: +match[3]!,
+    day: +match[4]!,
+  }));
   const rest = mask(text, yearFirst, 'D');
   const figures = inFigures(rest);
   const named = withMonthNames(mask(rest, figures, 'D'), thisYear);
-  return [...yearFirst, ...figures, ...named].map((date) => withWeekday(text, date));
+  return [...yearFirst, ...figures, ...named, ...inTwoParts(mask(rest, named, 'D'))].map((date) =>
+    withWeekday(text, date),
+  );
 }

@@ -1,4 +1,5 @@
-import { type AmountMention, amountsAs, type Facts } from '../find/facts';
+import type { AmountMention } from '../find/amountRoles';
+import { amountsAs, type Facts } from '../find/facts';
 import type { CountMention } from '../find/terms';
 import type { CountKind } from '../words/terms';
 import { findRows, type Row } from './rows';
@@ -19,12 +20,15 @@ export interface Clues extends Facts {
 export const countsAs = ({ counts }: Facts, ...kinds: CountKind[]): CountMention[] =>
   counts.filter(({ kind, count }) => kinds.includes(kind) && count > 0);
 
-const isLaterPayment = ({ date }: Row): boolean => date.role === 'next' || date.role === 'last' || (date.number ?? 1) > 1;
+const isLaterPayment = ({ date }: Row): boolean =>
+  date.role === 'next' || date.role === 'last' || (date.number ?? 1) > 1;
 
 export function cluesFrom(facts: Facts): Clues {
   const rows = findRows(facts);
   const today = rows.filter((row) => row.date.form === 'now' && !isLaterPayment(row));
-  const paysNothingNow = facts.dates.some((date) => date.form === 'now' && date.role === 'due' && !rows.some((row) => row.date === date));
+  const paysNothingNow = facts.dates.some(
+    (date) => date.form === 'now' && date.role === 'due' && !rows.some((row) => row.date === date),
+  );
   const checkoutRow = today.find(({ amount }) => amount) ?? (paysNothingNow ? undefined : today[0]);
   const firstRow = rows.find(({ date }) => date.role === 'first' || date.number === 1);
   const paid = amountsAs(facts, 'paid');
@@ -34,6 +38,10 @@ export function cluesFrom(facts: Facts): Clues {
     checkoutRow?.amount ??
     amountsAs(facts, 'first')[0] ??
     firstRow?.amount ??
-    (paid.length === 1 && (paidCount ?? 1) === 1 && !rows.some((row) => row.amount === paid[0] && isLaterPayment(row)) ? paid[0] : undefined);
+    (paid.length === 1 &&
+    (paidCount ?? 1) === 1 &&
+    !rows.some((row) => row.amount === paid[0] && isLaterPayment(row))
+      ? paid[0]
+      : undefined);
   return { ...facts, rows, bill: billOf(facts), checkoutRow, opening, paidCount };
 }

@@ -11,7 +11,8 @@ import { statedTotal } from './total';
 /** Each payment's amount, if the stated ones add up to the total exactly. */
 function amountsOf({ count, each, firstCents, lastCents, total }: Split): number[] | undefined {
   if (!total.cents || count > MAX_PAYMENTS) return undefined;
-  const first = firstCents === undefined ? undefined : firstCents + (each ? total.addToFirst + total.addToEach : 0);
+  const first =
+    firstCents === undefined ? undefined : firstCents + (each ? total.addToFirst + total.addToEach : 0);
   const opening = first ?? (total.cents - total.addToFirst) / count + total.addToFirst;
   const regular = each ? each.cents + total.addToEach : (total.cents - opening) / (count - 1);
   const amounts = Array.from({ length: count }, () => regular);
@@ -27,7 +28,12 @@ function unevenSchedule(split: Split, { firstDate, interval, restart }: Timing):
   if (!amounts || !firstDate || (!restart && (!interval || new Set(amounts).size === 1))) return undefined;
   return amounts.map((amountCents, index) => ({
     amountCents,
-    date: index === 0 ? firstDate.value : restart ? nthDate(restart.day, restart.interval, index - 1) : nthDate(firstDate.value, interval!.value, index),
+    date:
+      index === 0
+        ? firstDate.value
+        : restart
+          ? nthDate(restart.day, restart.interval, index - 1)
+          : nthDate(firstDate.value, interval!.value, index),
   }));
 }
 

@@ -12,8 +12,10 @@ export interface Finding<Value> {
 
 export type Findings = { [Field in ConfirmationField]?: Finding<NonNullable<ConfirmationFields[Field]>> };
 
-export const finding = <Value>(value: Value | undefined, ...from: (Span | undefined)[]): Finding<Value> | undefined =>
-  value === undefined ? undefined : { value, from };
+export const finding = <Value>(
+  value: Value | undefined,
+  ...from: (Span | undefined)[]
+): Finding<Value> | undefined => (value === undefined ? undefined : { value, from });
 
 /** A date's own day, or one counted from it. */
 export const dayFinding = (date: DateMention | undefined, day = date?.day): Finding<Day> | undefined =>

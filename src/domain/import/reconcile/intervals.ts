@@ -2,21 +2,25 @@ import { type Day, daysBetween, dayOfMonth, monthLength, monthNumber } from '../
 import type { Interval } from '../../dates/repeat';
 
 /** Roughly, for comparing days with months. */
-export const lengthInDays = (interval: Interval): number => ('days' in interval ? interval.days : interval.months * 30);
+export const lengthInDays = (interval: Interval): number =>
+  'days' in interval ? interval.days : interval.months * 30;
 
 function monthlyStep(days: Day[]): Interval | undefined {
   const months = monthNumber(days[1]!) - monthNumber(days[0]!);
   const dueDay = Math.max(...days.map(dayOfMonth));
   const isRegular = days.every(
     (day, index) =>
-      monthNumber(day) === monthNumber(days[0]!) + index * months && dayOfMonth(day) === Math.min(dueDay, monthLength(monthNumber(day))),
+      monthNumber(day) === monthNumber(days[0]!) + index * months &&
+      dayOfMonth(day) === Math.min(dueDay, monthLength(monthNumber(day))),
   );
   return isRegular && months > 0 ? { months } : undefined;
 }
 
 function dailyStep(days: Day[]): Interval | undefined {
   const gap = daysBetween(days[0]!, days[1]!);
-  return gap > 0 && days.every((day, index) => daysBetween(days[0]!, day) === index * gap) ? { days: gap } : undefined;
+  return gap > 0 && days.every((day, index) => daysBetween(days[0]!, day) === index * gap)
+    ? { days: gap }
+    : undefined;
 }
 
 /** The step between listed days, if it is regular. Where both readings fit, the text's own wording decides. */

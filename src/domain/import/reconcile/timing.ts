@@ -18,7 +18,14 @@ interface NumberedDate {
   date: DateMention;
 }
 
-const USUAL_INTERVALS: Interval[] = [{ months: 1 }, { days: 7 }, { days: 14 }, { days: 15 }, { days: 28 }, { days: 30 }];
+const USUAL_INTERVALS: Interval[] = [
+  { months: 1 },
+  { days: 7 },
+  { days: 14 },
+  { days: 15 },
+  { days: 28 },
+  { days: 30 },
+];
 
 /** Which payment is next, from "2 of 4 paid", "3 left", the balance, or a first payment that is made. */
 function nextNumber(clues: Clues, split?: Split): number | undefined {
@@ -30,13 +37,23 @@ function nextNumber(clues: Clues, split?: Split): number | undefined {
   const balance = clues.amounts.find(({ role }) => role === 'remaining');
   const open = split?.each && balance && balance.cents / split.each.cents;
   if (open && Number.isInteger(open) && open <= split.count) return split.count - open + 1;
-  return clues.checkoutRow || clues.opening?.role === 'first' || clues.rows.some(({ date }) => date.role === 'first') ? 2 : undefined;
+  return clues.checkoutRow ||
+    clues.opening?.role === 'first' ||
+    clues.rows.some(({ date }) => date.role === 'first')
+    ? 2
+    : undefined;
 }
 
 /** The dates whose place in the plan is known, earliest place first. */
 function numberedDates(clues: Clues, split?: Split): NumberedDate[] {
   const { checkoutRow, opening, rows } = clues;
-  const openingDate = checkoutRow?.date ?? (split?.isOpeningExtra ? rows.find(({ amount, date }) => amount === opening && (date.role !== 'first' || opening?.role !== 'each'))?.date : undefined);
+  const openingDate =
+    checkoutRow?.date ??
+    (split?.isOpeningExtra
+      ? rows.find(
+          ({ amount, date }) => amount === opening && (date.role !== 'first' || opening?.role !== 'each'),
+        )?.date
+      : undefined);
   const hasDeposit = split?.isOpeningExtra && opening?.role === 'deposit';
   const numbered = rows.flatMap(({ date }): NumberedDate[] => {
     if (date === openingDate) return [{ number: 1, date }];
@@ -48,8 +65,12 @@ function numberedDates(clues: Clues, split?: Split): NumberedDate[] {
     return number ? [{ number, date }] : [];
   });
   // A lone due date is the first, or the first after the opening payment.
-  const plain = rows.filter(({ date }) => date.form !== 'now' && !numbered.some((each) => each.date === date));
-  const earliest = plain.filter(({ date }) => date.role !== 'next').sort((a, b) => (a.date.day < b.date.day ? -1 : 1))[0];
+  const plain = rows.filter(
+    ({ date }) => date.form !== 'now' && !numbered.some((each) => each.date === date),
+  );
+  const earliest = plain
+    .filter(({ date }) => date.role !== 'next')
+    .sort((a, b) => (a.date.day < b.date.day ? -1 : 1))[0];
   if (earliest && numbered.length === 0) {
     const number = earliest.date.isSettled ? (clues.paidCount ?? 1) : (nextNumber(clues, split) ?? 1);
     numbered.push({ number: Math.max(1, number), date: earliest.date });
@@ -58,16 +79,25 @@ function numberedDates(clues: Clues, split?: Split): NumberedDate[] {
 }
 
 /** The usual interval that leads from one numbered date to another, or that fills the plan's stated length. */
-function derivedInterval(clues: Clues, [first, ...others]: NumberedDate[], count?: number): Finding<Interval> | undefined {
+function derivedInterval(
+  clues: Clues,
+  [first, ...others]: NumberedDate[],
+  count?: number,
+): Finding<Interval> | undefined {
   const other = others.find(({ number }) => number > first!.number);
   if (first && other) {
-    const fits = USUAL_INTERVALS.find((step) => nthDate(first.date.day, step, other.number - first.number) === other.date.day);
+    const fits = USUAL_INTERVALS.find(
+      (step) => nthDate(first.date.day, step, other.number - first.number) === other.date.day,
+    );
     if (fits) return finding(fits, other.date);
   }
   for (const source of count ? clues.planLengths : []) {
     const length = source.interval;
-    if ('months' in length && count! - length.months >= 0 && count! - length.months <= 1) return finding({ months: 1 }, source);
-    const days = 'days' in length && [count! - 1, count!].map((gaps) => length.days / gaps).find((gap) => [7, 14, 15, 30].includes(gap));
+    if ('months' in length && count! - length.months >= 0 && count! - length.months <= 1)
+      return finding({ months: 1 }, source);
+    const days =
+      'days' in length &&
+      [count! - 1, count!].map((gaps) => length.days / gaps).find((gap) => [7, 14, 15, 30].includes(gap));
     if (days) return finding({ days }, source);
   }
   return undefined;
@@ -89,12 +119,16 @@ export function timingOf(clues: Clues, split?: Split): Timing {
   const counted = later && countBack(later);
   if (head?.date.isAssumed && counted && counted.value < head.date.day) firstDate = counted;
   // An opening payment with no date of its own was made with the purchase.
-  const isPaidAtPurchase = clues.opening && (clues.opening.role === 'deposit' || clues.opening.role === 'paid');
+  const isPaidAtPurchase =
+    clues.opening && (clues.opening.role === 'deposit' || clues.opening.role === 'paid');
   if (!firstDate && isPaidAtPurchase && purchase) firstDate = dayFinding(purchase);
   if (!(split?.isOpeningExtra && clues.opening?.role === 'deposit')) firstDate ??= counted;
 
-  if (!firstDate || !second || !interval || nthDate(firstDate.value, interval.value, 1) === second.day) return { firstDate, interval };
+  if (!firstDate || !second || !interval || nthDate(firstDate.value, interval.value, 1) === second.day)
+    return { firstDate, interval };
   const step = intervalOf([firstDate.value, second.day]);
   const isClose = step && Math.abs(lengthInDays(step) - lengthInDays(interval.value)) === 0;
-  return isClose ? { firstDate, interval } : { firstDate, restart: { day: second.day, interval: interval.value } };
+  return isClose
+    ? { firstDate, interval }
+    : { firstDate, restart: { day: second.day, interval: interval.value } };
 }

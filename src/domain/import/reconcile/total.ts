@@ -1,4 +1,5 @@
-import { type AmountMention, amountsAs, type Facts } from '../find/facts';
+import type { AmountMention } from '../find/amountRoles';
+import { amountsAs, type Facts } from '../find/facts';
 import type { AmountRole } from '../words/amounts';
 import { INTEREST_FREE, WITH_INTEREST } from '../words/terms';
 
@@ -63,13 +64,17 @@ export interface Bill {
 }
 
 export function billOf(facts: Facts): Bill {
-  const largest = (role: AmountRole): AmountMention[] => amountsAs(facts, role).sort((a, b) => b.cents - a.cents);
-  const principals = (['financed', 'total', 'price'] as const).map(largest).find((found) => found.length > 0) ?? [];
+  const largest = (role: AmountRole): AmountMention[] =>
+    amountsAs(facts, role).sort((a, b) => b.cents - a.cents);
+  const principals =
+    (['financed', 'total', 'price'] as const).map(largest).find((found) => found.length > 0) ?? [];
   const interestCents = largest('interest')[0]?.cents ?? 0;
   const deductions = amountsAs(facts, 'deduction');
   const rate = facts.percentages.find(({ isRate }) => isRate);
   return {
-    stated: (Object.keys(PROOF_BY_ROLE) as AmountRole[]).flatMap((role) => largest(role).slice(0, MOST_CANDIDATES)),
+    stated: (Object.keys(PROOF_BY_ROLE) as AmountRole[]).flatMap((role) =>
+      largest(role).slice(0, MOST_CANDIDATES),
+    ),
     repayable: largest('repayable')[0],
     principal: principals.length === 1 || principals[0]?.role === 'total' ? principals[0] : undefined,
     fees: amountsAs(facts, 'fee'),
@@ -85,9 +90,17 @@ export function billOf(facts: Facts): Bill {
 
 /** Whether a stated figure already holds the fees: it says so, or it is a total that comes after them. */
 const holdsFees = (bill: Bill, stated?: AmountMention): boolean =>
-  stated?.role === 'repayable' || bill.fees.every(({ isIncluded, start }) => isIncluded || (stated?.role === 'total' && start < stated.start));
+  stated?.role === 'repayable' ||
+  bill.fees.every(
+    ({ isIncluded, start }) => isIncluded || (stated?.role === 'total' && start < stated.start),
+  );
 
-function withFees(bill: Bill, cents: number, count: number, areInside: { once: boolean; each: boolean }): Omit<CheckedTotal, 'proof'> {
+function withFees(
+  bill: Bill,
+  cents: number,
+  count: number,
+  areInside: { once: boolean; each: boolean },
+): Omit<CheckedTotal, 'proof'> {
   const addToFirst = areInside.once ? 0 : centsOf(bill.fees);
   const addToEach = areInside.each ? 0 : bill.feeOnEachCents;
   return { cents: cents + addToFirst + addToEach * count, addToFirst, addToEach };
@@ -97,16 +110,24 @@ function withFees(bill: Bill, cents: number, count: number, areInside: { once: b
 function proven(bill: Bill, sum: Sum): CheckedTotal | undefined {
   const onceCents = centsOf(bill.fees);
   const feeCents = onceCents + bill.feeOnEachCents * sum.count;
+  // Payments that fall short of the price are not borne out by some lesser figure.
+  const isShort = sum.cents + sum.count < (bill.principal?.cents ?? 0) && !bill.hasBillLines;
   let best: CheckedTotal | undefined;
   for (const source of bill.stated) {
     if (sum.count > 1 && sum.parts.includes(source)) continue;
-    const offsets = [0, sum.upFrontCents, ...bill.deductions.map((cents) => -cents), source.role === 'remaining' ? bill.paidCents : 0];
+    if (isShort && PROOF_BY_ROLE[source.role]! < PROOF_BY_ROLE.price!) continue;
+    const offsets = [
+      source.role === 'remaining' ? bill.paidCents : 0,
+      sum.upFrontCents,
+      ...bill.deductions.map((cents) => -cents),
+    ];
     for (const fees of new Set([feeCents, 0, -feeCents])) {
       for (const offset of new Set(offsets.flatMap((cents) => [cents, cents + bill.interestCents]))) {
         const cents = source.cents + fees + offset;
-        const proof = PROOF_BY_ROLE[source.role]! + (fees > 0 ? 1.5 : 0) - (offset ? 1 : 0);
+        const proof = PROOF_BY_ROLE[source.role]! + (fees > 0 ? 1.5 : 0) - (offset === offsets[0] ? 0 : 1);
         if (!isRounding(cents, sum.cents, sum.count) || proof <= (best?.proof ?? 0)) continue;
-        const once = fees > 0 || (fees === 0 && (holdsFees(bill, source) || sum.firstExtraCents === onceCents));
+        const once =
+          fees > 0 || (fees === 0 && (holdsFees(bill, source) || sum.firstExtraCents === onceCents));
         const each = fees > 0 || (fees === 0 && source.role === 'repayable');
         best = { ...withFees(bill, cents, sum.count, { once, each }), proof, source };
       }
@@ -119,7 +140,8 @@ function proven(bill: Bill, sum: Sum): CheckedTotal | undefined {
 function explainsGap(bill: Bill, sum: Sum, principal: AmountMention): boolean {
   if (principal.role === 'price' && bill.hasBillLines) return true;
   if (sum.cents < principal.cents) return false;
-  const isLoanLike = !bill.isInterestFree && sum.count > 4 && sum.cents < principal.cents * STEEPEST_UNSTATED_INTEREST;
+  const isLoanLike =
+    !bill.isInterestFree && sum.count > 4 && sum.cents < principal.cents * STEEPEST_UNSTATED_INTEREST;
   return bill.bearsInterest || isLoanLike;
 }
 
@@ -131,7 +153,9 @@ export function checkTotal(bill: Bill, sum: Sum): CheckedTotal {
   const { repayable, principal } = bill;
   if (repayable) {
     // A loan's last payment is often a little off the others.
-    const cents = [repayable.cents, repayable.cents + sum.upFrontCents].find((each) => Math.abs(each - sum.cents) < sum.cents / sum.count / 4);
+    const cents = [repayable.cents, repayable.cents + sum.upFrontCents].find(
+      (each) => Math.abs(each - sum.cents) < sum.cents / sum.count / 4,
+    );
     return { ...unproven, cents, source: repayable, proof: cents ? 2 : 0 };
   }
   if (principal && !explainsGap(bill, sum, principal)) return unproven;
@@ -140,14 +164,33 @@ export function checkTotal(bill: Bill, sum: Sum): CheckedTotal {
 }
 
 /** All that will be paid, when the text gives no payment to multiply. */
-export function statedTotal(bill: Bill, count: number | undefined, upFrontCents: number): CheckedTotal {
+export function statedTotal(
+  bill: Bill,
+  count: number | undefined,
+  upFrontCents: number,
+  opening?: AmountMention,
+): CheckedTotal {
   const none = { proof: 0, addToFirst: 0, addToEach: 0 };
   if (bill.repayable) return { ...none, cents: bill.repayable.cents, source: bill.repayable };
-  const loose = bill.stated.filter(({ role }) => role === 'unlabelled' || (role === 'paid' && !count));
-  const source = bill.principal ?? (loose.length === 1 && !bill.stated.some(({ role }) => role === 'price') ? loose[0] : undefined);
+  const loose = bill.stated.filter(
+    (amount) => (amount.role === 'unlabelled' && amount !== opening) || (amount.role === 'paid' && !count),
+  );
+  const balance = bill.stated.find(({ role }) => role === 'remaining');
+  const settledCents = bill.paidCents || upFrontCents;
+  if (!bill.principal && balance && settledCents)
+    return { ...none, cents: balance.cents + settledCents, source: balance };
+  const source =
+    bill.principal ??
+    (loose.length === 1 && !bill.stated.some(({ role }) => role === 'price') ? loose[0] : undefined);
   // The price of a loan is not what it costs.
-  if (!source || (bill.bearsInterest && bill.interestCents === 0) || (bill.feeOnEachCents > 0 && !count)) return none;
+  if (!source || (bill.bearsInterest && bill.interestCents === 0) || (bill.feeOnEachCents > 0 && !count))
+    return none;
   const holdsInterest = bill.stated.some(({ cents }) => cents + bill.interestCents === source.cents);
-  const cents = source.cents + (holdsInterest ? 0 : bill.interestCents) + (source.role === 'financed' ? upFrontCents : 0);
-  return { ...withFees(bill, cents, count ?? 0, { once: holdsFees(bill, source), each: false }), proof: 0, source };
+  const cents =
+    source.cents + (holdsInterest ? 0 : bill.interestCents) + (source.role === 'financed' ? upFrontCents : 0);
+  return {
+    ...withFees(bill, cents, count ?? 0, { once: holdsFees(bill, source), each: false }),
+    proof: 0,
+    source,
+  };
 }

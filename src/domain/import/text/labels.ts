@@ -7,6 +7,8 @@ import { type Mark, type Span, textBefore } from './spans';
 export interface Label {
   before: string;
   after: string;
+  /** The words are on a line above, and the figure shares its own with another: they may head a whole list. */
+  headsList?: boolean;
 }
 
 /** The phrases that give a figure a role: anywhere in the words before it, or right after it. */
@@ -26,7 +28,7 @@ const END_OF_AFTER = pattern`${SENTENCE_END.source}|\n`;
 const saysNothing = (words: string): boolean => !/[a-z]{2}/.test(words.replace(EVERY_FILLER, ''));
 
 /** The heading of each table cell, by the cell's position. */
-function columnHeadings(text: string): Map<number, string> {
+export function columnHeadings(text: string): Map<number, string> {
   const headings = new Map<number, string>();
   let header: string[] = [];
   let lineStart = 0;
@@ -57,7 +59,11 @@ function wordsBefore(text: string, start: number, mark: Mark): string {
     window = window.slice(lineEnd >= 0 ? lineEnd : Math.max(0, window.search(CLAUSE_BREAK)));
   }
   let from = lastSentenceStart(window);
-  for (let lines = 0; lines < LINES_ABOVE && window[from - 1] === '\n' && saysNothing(window.slice(from)); lines++) {
+  for (
+    let lines = 0;
+    lines < LINES_ABOVE && window[from - 1] === '\n' && saysNothing(window.slice(from));
+    lines++
+  ) {
     from = lastSentenceStart(window.slice(0, from - 1));
   }
   return window.slice(from).replace(EVERY_QUALIFIER, '');
@@ -67,13 +73,12 @@ function wordsBefore(text: string, start: number, mark: Mark): string {
 export function labeller(text: string): (figure: Span, mark: Mark) => Label {
   const headings = columnHeadings(text);
   return ({ start, end }, mark) => {
-    const after = text.slice(end, end + REACH / 2);
+    const after = text.slice(end, end + REACH / 2).split(END_OF_AFTER, 1)[0]!;
     const before = wordsBefore(text, start, mark);
     const heading = headings.get(start);
-    return {
-      before: heading === undefined || saysNothing(heading) ? before : heading,
-      after: after.split(END_OF_AFTER, 1)[0]!,
-    };
+    if (heading !== undefined && !saysNothing(heading)) return { before: heading, after };
+    const ownLine = before.lastIndexOf('\n');
+    return { before, after, headsList: ownLine >= 0 && /[AD]/.test(before.slice(ownLine) + after) };
   };
 }
 
@@ -85,7 +90,8 @@ export function roleOf<Role>(label: Label, vocabulary: RoleWords<Role>[]): Role 
     if (!match) continue;
     const { length } = match[0];
     const end = match.index + length;
-    if (!nearest || end > nearest.end || (end === nearest.end && length > nearest.length)) nearest = { role, end, length };
+    if (!nearest || end > nearest.end || (end === nearest.end && length > nearest.length))
+      nearest = { role, end, length };
   }
   const touches = nearest && /^[^a-z]*(?:(?:of|is|de) )?$/.test(label.before.slice(nearest.end));
   const following = touches ? undefined : vocabulary.find(({ after }) => after?.test(label.after));

@@ -49,10 +49,16 @@ function tidyGap(gap: string): string {
 const foldCharacter = (character: string): string =>
   LOOKALIKES[character] ?? character.normalize('NFD').charAt(0);
 
-export const fold = (text: string): string => text.replace(/[\u00aa-\u024f\u2010-\u2212]/g, foldCharacter).toLowerCase();
+export const fold = (text: string): string =>
+  text.replace(/[\u00aa-\u024f\u2010-\u2212]/g, foldCharacter).toLowerCase();
 
 function isWrapped(line: string, next: string): boolean {
-  if (line.length < SHORTEST_WRAPPED_LINE || /\t|[.!?:]$|^[a-z]+:/.test(line) || /\t|^[a-z ]{1,25}:|^- /.test(next)) return false;
+  if (
+    line.length < SHORTEST_WRAPPED_LINE ||
+    /\t|[.!?:]$|^[a-z]+:/.test(line) ||
+    /\t|^[a-z ]{1,25}:|^- /.test(next)
+  )
+    return false;
   if (ENDS_MID_PHRASE.test(line.slice(-8))) return true;
   return line.length >= FULL_LINE && (next.length >= FULL_LINE || /[a-z\d)][.!](?: |$)/.test(next));
 }

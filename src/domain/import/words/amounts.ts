@@ -31,6 +31,16 @@ export type AmountRole =
   | 'unrelated'
   | 'unlabelled';
 
+export const PAYMENT_AMOUNTS: AmountRole[] = [
+  'each',
+  'first',
+  'deposit',
+  'last',
+  'payment',
+  'paid',
+  'unlabelled',
+];
+
 const FEE = anyOf`fees?, (?:service|admin|booking|set.?up|processing) charge, comision(?: de [a-z]+)?, tarifa, taxa(?! de juros), comissao, gastos de [a-z]+, cargo por servicio`;
 const DEPOSIT = anyOf`down.?payment, deposit, up.?front(?: payment)?, advance, entrada, enganche, anticipo, sinal, (?:pago|cuota) inicial`;
 const LIMIT = anyOf`
@@ -72,7 +82,11 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
     after: following`(?:in |of |for |de )?(?:sales )?(?:tax|vat|gst|shipping|delivery|envio|frete)`,
   },
   { role: 'deduction', before: phrases`${DEDUCTION}`, after: following`off, (?:de )?${DEDUCTION}` },
-  { role: 'fee', before: phrases`${FEE}`, after: following`(?:in |de )?(?:(?!at |with |plus |and |no )[a-z-]+ ){0,2}${FEE}` },
+  {
+    role: 'fee',
+    before: phrases`${FEE}`,
+    after: following`(?:in |de )?(?:(?!at |with |plus |and |no )[a-z-]+ ){0,2}${FEE}`,
+  },
   {
     role: 'interest',
     before: phrases`interest(?: charges?| amount| payable)?, finance charges?, (?:cost of|charge for) (?:credit|borrowing), intereses, juros, coste del credito`,
@@ -100,7 +114,11 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
     `,
     after: following`loan, financed, (?:payment )?plan`,
   },
-  { role: 'deposit', before: phrases`${DEPOSIT}(?: paid| due| amount| received)?(?: ${DATE})?`, after: following`down, (?:as an? |de |cash )?${DEPOSIT}` },
+  {
+    role: 'deposit',
+    before: phrases`${DEPOSIT}(?: paid| due| amount| received)?(?: ${DATE})?`,
+    after: following`down, (?:as an? |de |cash )?${DEPOSIT}`,
+  },
   {
     role: 'remaining',
     before: phrases`
@@ -115,7 +133,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
       ${PAYMENTS}(?: [a-zI_-]+){0,3}? (?:of|de|at), ${NUMBER} (?:[a-zI_-]+ ){0,3}${PAYMENTS}(?=[ :\t(]*$), ${PAYMENTS} (?:are|will be)(?= $)
       ${NUMBER} ?x(?: ${INTERVAL}| sem juros)?(?: de| of)?(?= *$), (?<!${PAYMENT} )${NUMBER} (?:more |further |others? |lots |${INTERVAL} |months |meses |mas |msi )?(?:of|at|de)(?= +$)
       ${INTERVAL} (?:${PAYMENT}|amount)s?, ${INTERVAL}(?=[ :\t\n]*$), (?:each|per|regular|recurring|cada|por) ${PAYMENT}, each(?=[ :\t\n]*$)
-      emi(?: amount| amt)?, instal?lment amount, (?:valor|importe|monto) d[ae] (?:la |cada )?${PAYMENT}, mensualidad, mensalidade
+      emi(?: amount| amt)?, amount of (?:each )?payments?, (?:instal?lment|repayment) amount, (?<!(?:next|${ORDINAL}|${LAST}) )(?:instal?lment|repayment|cuota|parcela)(?=[:\t]\s?$), (?:valor|importe|monto) d[ae] (?:la |cada )?${PAYMENT}, mensualidad, mensalidade
     `,
     after: following`each, apiece, ${INTERVAL}, x ?\d+, per ${PAYMENT}, ${PAYMENTS}, cada(?: un[oa]| uma?)?, c/u, a time, p/?m`,
   },
@@ -124,7 +142,11 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
     before: phrases`(?:first|1st|initial|primer[oa]?|primeir[oa]|1\.?(?:er|ra|[oa]))(?: (?:${INTERVAL} )?${PAYMENT})?(?: amount)?(?: of| de)?, ${PAYMENT} #?1(?!\d)(?: of \d+)?`,
     after: following`(?:first|initial) ${PAYMENT}`,
   },
-  { role: 'last', before: phrases`${LAST}(?: (?:${INTERVAL} )?${PAYMENT}| one)?(?: amount)?(?: of| de)?`, after: following`${LAST} ${PAYMENT}` },
+  {
+    role: 'last',
+    before: phrases`${LAST}(?: (?:${INTERVAL} )?${PAYMENT}| one)?(?: amount)?(?: of| de)?`,
+    after: following`${LAST} ${PAYMENT}`,
+  },
   {
     role: 'paid',
     before: phrases`(?:total |amount )?paid(?: so far| to date)?, charged, received, collected, took, taken, pagad[oa], pagaste, cobrad[oa], cobramos, pagou`,
@@ -134,7 +156,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
     role: 'payment',
     before: phrases`
       (?:next|upcoming|proxim[oa]|siguiente)(?: ${PAYMENT})?, ${ORDINAL} ${PAYMENT}, ${PAYMENT}(?: #?\d+| amount| of| due| de)
-      (?:total )?(?:due|to pay|payable) ${DATE}, total ${DATE}, ${PERCENT}(?= \($)
+      (?:total )?(?:due|to pay|payable) ${DATE}, total ${DATE}, amount due, (?:half|quarter|third)(?= \($), ${PERCENT}(?= \($)
     `,
   },
   {

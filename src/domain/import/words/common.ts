@@ -10,7 +10,12 @@ export function wordTable<Value>(rows: [words: string, value: Value][]): Map<str
 
 /** Rows counted from 1. */
 export const numberedWords = (rows: string): Map<string, number> =>
-  wordTable(rows.trim().split(/,\s+/).map((words, index) => [words, index + 1]));
+  wordTable(
+    rows
+      .trim()
+      .split(/,\s+/)
+      .map((words, index) => [words, index + 1]),
+  );
 
 export const anyKeyOf = (table: Map<string, unknown>): string =>
   `(?:${[...table.keys()].sort((a, b) => b.length - a.length).join('|')})`;

@@ -31,10 +31,17 @@ export const CURRENCY_SIGNS = wordTable([
 
 /** Signs that several countries use. */
 export const LOCAL_SIGNS = wordTable([
-  ['$ dollars dolares pesos bucks', { fallback: 'USD', byRegion: 'AU:AUD NZ:NZD CA:CAD SG:SGD HK:HKD MX:MXN AR:ARS CL:CLP CO:COP UY:UYU DO:DOP TW:TWD JM:JMD' }],
+  [
+    '$ dollars dolares pesos bucks',
+    {
+      fallback: 'USD',
+      byRegion: 'AU:AUD NZ:NZD CA:CAD SG:SGD HK:HKD MX:MXN AR:ARS CL:CLP CO:COP UY:UYU DO:DOP TW:TWD JM:JMD',
+    },
+  ],
   ['kr kr.', { fallback: 'SEK', byRegion: 'NO:NOK DK:DKK IS:ISK' }],
 ]);
 
 /** Not all of ISO 4217, many of whose codes are words: "all 4", "top 10", "try 3". */
-export const CURRENCY_CODES = `usd eur gbp aud nzd cad inr mxn brl ars clp cop pen uyu aed sar qar kwd bhd omr egp myr sgd
+export const CURRENCY_CODES =
+  `usd eur gbp aud nzd cad inr mxn brl ars clp cop pen uyu aed sar qar kwd bhd omr egp myr sgd
   php idr thb vnd hkd jpy krw cny twd zar ngn kes pkr lkr chf sek nok dkk pln czk huf ils`.split(/\s+/);

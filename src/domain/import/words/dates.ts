@@ -14,6 +14,10 @@ export const WEEKDAYS = numberedWords(`
   monday mon lunes segunda-feira, tuesday tues tue martes terca-feira, wednesday weds wed miercoles quarta-feira,
   thursday thurs thur thu jueves quinta-feira, friday fri viernes sexta-feira, saturday sat sabado, sunday sun domingo`);
 
+/** "On the 1st of each month, from April": the day and the month are said apart. */
+export const DAY_OF_EACH_MONTH = pattern`\b(\d\d?)(?:st|nd|rd|th)? (?:day )?(?:of|de) (?:each|every|the|cada) (?:month|mes)\b|\b(?:month(?:ly)?,? on the|todo dia) (\d\d?)(?!\d)`;
+export const STARTING = anyOf`from, starting, beginning, commencing, starts?, begins?, a partir de, desde`;
+
 export const DAYS_FROM_TODAY = wordTable([
   ["today today's tonight hoy hoje", 0],
   ['tomorrow manana amanha', 1],
@@ -25,20 +29,27 @@ export const AT_CHECKOUT = anyOf`
   (?:at|during) (?:the )?(?:checkout|check-out|(?:time of )?purchase|till|register|counter|signing|point of sale), up.?front
   on the day of purchase, when you (?:ordered|checked out|placed (?:the|your) order), straight away, right away, immediately
   al (?:comprar|momento(?: de la compra)?), en el momento de la compra, no (?:ato|momento)(?: da compra)?
-  (?<=A_{1,14} (?:(?:is |was )?(?:due|paid) )?)(?:just )?(?:now|ahora|agora), (?<=(?:^|due |pay |paid |[\n\t]))(?:now|ahora|agora)(?=[: \t\n]{1,2}A)
+  (?<=A_{1,14} (?:(?:is |was )?(?:due|paid|charged|taken|payable) )?)(?:just )?(?:now|ahora|agora), (?<=(?:^|due |pay |paid |charged |payable |[\n\t]))(?:now|ahora|agora)(?=[: \t\n]{1,2}A)
   (?<=(?:first|1st) (?:${PAYMENT} |one )?(?:is )?(?:due |paid |taken )?)(?:just )?now, this (?:morning|afternoon|evening)
 `;
 
 export const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR', 'GU'];
 
-export type DateRole = 'sent' | 'purchase' | 'first' | 'next' | 'last' | 'due' | 'deadline' | 'unrelated' | 'unlabelled';
+export type DateRole =
+  'sent' | 'purchase' | 'first' | 'next' | 'last' | 'due' | 'deadline' | 'unrelated' | 'unlabelled';
+
+export const PAYMENT_DATES: DateRole[] = ['first', 'next', 'last', 'due', 'unlabelled'];
+
+/** In "shipping $5, today $30" the word is about the amount, not the date. */
+const withNoAmountAfter = (list: TemplateStringsArray, ...fragments: string[]): RegExp =>
+  pattern`${phrases(list, ...fragments).source}(?=[^A]*$)`;
 
 const ONE = String.raw`(?: (?:${INTERVAL} |scheduled |regular |automatic )?(?:${PAYMENT}|one))?`;
 
 export const DATE_WORDS: RoleWords<DateRole>[] = [
   {
     role: 'unrelated',
-    before: phrases`
+    before: withNoAmountAfter`
       deliver(?:y|ed|s)?, arriv(?:es?|ing|al), ship(?:s|ping), dispatch, eta, expected, pick.?up, collect(?:ion)? (?:from|in store), ready (?:by|on|for), fitting, installation
       appointment, cleaning, visit, check.?(?:in|up), check.out(?=:), depart(?:s|ure|ing)?, flight, travel dates?, event, returns?, warranty, renews?, birth
       statement(?: closing)?(?: date)?, closing date, as (?:of|at), printed, updated, exp(?:iry)?(?=[ .:]*$), valid (?:until|thru|through), (?:offer|sale) ends
@@ -57,7 +68,7 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
   },
   {
     role: 'purchase',
-    before: phrases`
+    before: withNoAmountAfter`
       (?:order|purchase|transaction|txn|trans|invoice|booking|sale|agreement|contract|loan|receipt) date, date of (?:purchase|order|sale|transaction|service|agreement)
       ordered, purchased, bought, placed, booked, created, opened, signed, issued, approved, confirmed, shipped, dispatched, spent, converted, moved to ${INTERVAL}, disbursed
       (?:purchase|order|transaction|txn|spend)(?: [a-z]+){0,3} (?:on|made|dated), (?:purchase|order)(?: of ${AMOUNT})? (?:at|from|with) [a-z&' -]{2,40} on(?= $), ${AMOUNT} at [a-z&' -]{2,40} on(?= $)
@@ -72,8 +83,14 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
     `,
     after: following`(?:is |was )?(?:your |the )?first ${PAYMENT}`,
   },
-  { role: 'next', before: phrases`(?:next|upcoming|following|proxim[oa]s?|siguientes?|seguintes?)${ONE}, next up, coming up` },
-  { role: 'last', before: phrases`(?:last|final|ultim[oa])${ONE}, end(?:s|ing)?(?= (?:on |date)|[: \t\n]*$), through, finish(?:es|ing)?, maturity, hasta, termina` },
+  {
+    role: 'next',
+    before: phrases`(?:next|upcoming|following|proxim[oa]s?|siguientes?|seguintes?)${ONE}, next up, coming up`,
+  },
+  {
+    role: 'last',
+    before: phrases`(?:last|final|ultim[oa])${ONE}, end(?:s|ing)?(?= (?:on |date)|[: \t\n]*$), through, finish(?:es|ing)?, maturity, hasta, termina`,
+  },
 ];
 
 /** Marks an otherwise unlabelled date as a payment's. */

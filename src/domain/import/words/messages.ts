@@ -15,7 +15,7 @@ export const UNDONE = phrases`
   refunded, (?:a|your|the) (?:partial |full |A_* )?refund (?:of|for|from|has|is|was), refund (?:of|issued|processed|confirm[a-z]+|amount|received|approved), (?:issued|processed|received) (?:a|your) (?:partial |full |A_* )?refund
   (?:was|been|is|are|were|order|plan|we|we've) (?:now )?(?:cancell?ed|declined|voided|reversed|rejected|denied|unsuccessful), (?:couldn't|could not|can't|cannot|unable to|(?:weren't|not) able to) (?:be )?(?:approve|process|collect|take|offer|charge|complete)[a-z]*
   (?:wasn't|not|not been) approved, (?:payment|instal?lment|emi) (?:has )?(?:failed|bounced|declined), (?:didn't|did not) go through, (?:is|now|are) (?:now )?(?:\d+ days )?(?:overdue|past due), you(?:'ve)? missed
-  (?:is|been|you've|you have|all|now|you're) (?:now |fully |all )?paid off, fully (?:re)?paid, (?:plan|loan) (?:is |has been )?(?:now )?(?:closed|finished|paid in full), (?:made|was) your (?:last|final) payment
+  (?:is|been|you've|you have|all|now|you're) (?:now |fully |all )?paid off, fully (?:re)?paid, (?:plan|loan) (?:is |has been )?(?:now )?(?:closed|finished|paid in full), (?:made|was) your (?:last|final) payment, (?:last|final) payment (?:made|received)!, all (?:\d+ |four )?payments (?:are )?complete
   reembols[a-z]+, estorn[a-z]+, devolucion de, cancelad[oa], rechazad[oa], recusad[oa], negad[oa], em atraso, no pudimos, nao foi (?:possivel|aprovad[oa])
 `;
 
@@ -25,21 +25,22 @@ export const REMINDS = phrases`
   make sure (?:you have|there|your), (?:ensure|maintain|keep) (?:sufficient|enough), recordatorio, te recordamos, recuerda que, lembrete, lembramos
 `;
 export const ONE_PAYMENT_NEWS = phrases`
-  (?:next|upcoming|${AMOUNT}) ${PAYMENT}, ${PAYMENT}(?: [a-z\dA_#&'-]+){0,10}? (?:is|will be|was|has been) (?:due|taken|charged|collected|debited|received|processed|successful), (?:received|got) your (?:${AMOUNT} )?${PAYMENT}
-  ${PAYMENT} (?:received|successful), thanks? (?:you )?for your ${PAYMENT}, vence ${DATE}, recibimos tu pago, recebemos
+  ${PAYMENT}(?: [a-z\dA_#&'()-]+){0,12}? (?:is|will be|was|has been) (?:now )?(?:due|scheduled for|paid|taken|charged|collected|debited|received|processed|successful), (?:received|got) your (?:${AMOUNT} )?${PAYMENT}
+  we(?:'ll| will) (?:collect|charge|take) ${AMOUNT}, ${PAYMENT} (?:received|successful), thanks? (?:you )?for your ${PAYMENT}, vence ${DATE}, recibimos tu pago, recebemos
 `;
 
 /** An offer, or a purchase not yet made. */
 export const ADVERTISES = phrases`
   (?:shop|apply|buy|book|order|join|sign up|convert) (?:now|today|here)(?!,? pay), pre-?(?:approved|qualif[a-z]+|aprobad[oa]|aprovad[oa]), (?:you(?:'re| are)|is|be) eligible, check (?:your )?eligibility, you qualify
-  (?:in|left in) your (?:cart|basket|bag), complete your (?:purchase|order|checkout), still (?:thinking|interested), limited.time, (?:sale|offer|deal) ends, ends (?:sunday|midnight|soon|tonight), this week(?:end)? only, use code, \d+% off
+  (?:in|left in) your (?:cart|basket|bag), your (?:cart|basket|bag) is, how (?:does|it works), complete your (?:purchase|order|checkout), still (?:thinking|interested), limited.time, (?:sale|offer|deal) ends, ends (?:sunday|midnight|soon|tonight), this week(?:end)? only, use code, \d+% off
   (?:choose|select|pick|use) [a-z\d ]{2,25} at checkout, add to (?:cart|bag|basket), in stock, (?:or|from(?: just| only)?|for just|for only) (?:\d+|four|three) (?:[a-z-]+ )*payments, (?:split|spread) (?:any|the cost|your next), you (?:can|could) (?:now )?(?:pay|split|spread|shop|convert)(?! (?:it |this |them )?(?:early|off|ahead|extra|the rest|sooner|any))
-  to convert, treat yourself, introducing, unlock, get it (?:now|today), spend up to, approved (?:for up )?to spend, choose (?:a|your) (?:payment )?plan, went up, increased
+  (?<=^|[\n.!:] ?)(?:convert|split|spread) (?:your|it|this)(?! [a-z]+ (?:is|was)), click here to, to convert, treat yourself, introducing, unlock, get it (?:now|today), spend up to, approved (?:for up )?to spend, choose (?:a|your) (?:payment )?plan, went up, increased
   compra (?:ya|ahora), compre (?:ja|agora), aproveite, aprovecha, oferta, solicita, llevate, hasta \d+, ate \d+ ?x
 `;
 
-export const SHIPPING_NEWS = phrases`
-  (?:has|have|was|been|just) (?:been )?(?:shipped|dispatched|delivered), on (?:its|the|their) way, out for delivery, tracking, track (?:your|it), en camino, a caminho, foi enviado
+/** Says nothing of a new plan, even when it names a lender and an amount. */
+export const OTHER_NEWS = phrases`
+  statement, you owe,   (?:has|have|was|been|just) (?:been )?(?:shipped|dispatched|delivered), on (?:its|the|their) way, out for delivery, tracking, track (?:your|it), en camino, a caminho, foi enviado
 `;
 
 export const ONE_TIME_CODE = phrases`
@@ -50,7 +51,7 @@ export const ONE_TIME_CODE = phrases`
 export const NOT_CREDIT = phrases`subscription, membership, renews?, renewal, cancel (?:any ?time|whenever), salary, payslip, rent, suscripcion, assinatura`;
 
 export const PLAN_WORD = phrases`
-  ${INSTALMENTS}, instal?lment, emi, (?:payment|your|the) (?:plan|schedule), plan, schedule, loan, financ(?:e|ed|ing), pay.?later, pay over time, lay.?(?:by|away), interest.free, pay.in.\d
+  ${INSTALMENTS}, instal?lment, emi, (?:payment|your|the) (?:plan|schedule), plan, schedule, arrangement, loan, financ(?:e|ed|ing), pay.?later, pay over time, lay.?(?:by|away), interest.free, pay.in.\d
   parcela[a-z]*, cuota, sin intereses, sem juros
 `;
 

@@ -19,7 +19,7 @@ export const BEFORE_SHOP: RegExp[] = [
     merchant, retailer, store, shop, seller, vendor, provider, where, business, practice, dealer, sold by, paid to, payee, (?:purchased?|bought|ordered) (?:at|from)
     comercio, tienda, vendedor, establecimiento, loja, lojista, estabelecimento, comerciante
   `}(?: name)?(?::\s?|[\t\n]| - )`,
-  pattern`\b(?:${ORDER}|${AMOUNT}|spent|bought|ordered|shopped|used|approved|confirmed)(?: (?:#|no\.? )?[a-z-]*\d[\w-]*)?(?: ${DATE}| of ${AMOUNT}| on ${DATE})? (?:at|from|with|@) |\b(?:${COMPRA}|${AMOUNT}|\dx|aprovad[oa]|aprobad[oa]) (?:en|em|n[ao]|con|com) `,
+  pattern`\b(?:${ORDER}|${AMOUNT}|spent|bought|ordered|shopped|used|approved|confirmed)(?: (?:#|no\.? )?[a-z-]*\d[\w-]*)?(?: ${DATE}| of ${AMOUNT}| on ${DATE})? (?:at|from|with|@|on(?= [a-z])) |(?:shipped|sold|dispatched) by |\b(?:${COMPRA}|${AMOUNT}|\dx|aprovad[oa]|aprobad[oa]) (?:en|em|n[ao]|con|com) `,
   pattern`\b(?:your|the|tu|su|sua) (?:${AMOUNT} )?(?=(?:[a-z&'.+-]+ ){1,5}(?:order|purchase|booking|basket))`,
   pattern`\b(?:at|(?:${ORDER}|${AMOUNT}|pay in \d|\d) (?:for|to)|(?:thanks|thank you) for choosing|(?:order confirmed|schedule|approved|new plan|confirmation)(?::| -)) `,
   pattern`\b(?:from|with|for|en|em|n[ao]) `,

@@ -36,6 +36,6 @@ export const OWN_PLAN = phrases`
 
 /** Makes what follows in its sentence something that has not happened. */
 export const CONDITION = phrases`
-  if, when, once, until, unless, should, may, might, can, could, in case, any, for, about, avoid, how, need, no, not, never
+  if, when, once, until, unless, should, may, might, can, could, in case, any, avoid, how, need, no, not, never
   si, se, caso, cuando, quando
 `;

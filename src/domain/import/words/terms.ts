@@ -7,16 +7,22 @@ import { WEEKDAYS } from './dates';
 const WEEKDAY = anyKeyOf(WEEKDAYS);
 
 /** "Every 2 weeks", "a month", "/mo". The groups are the number and the unit, twice. */
-export const EVERY_SO_OFTEN = pattern`(?:\b(?:every|each|per|once an?|(?:a )?cada|por|al|ao|todos? (?:[ol]o?s )?|de \d\d? em)|(?<=(?:_|${PAYMENT}|one) )an?|\/) ?(?:(${NUMBER}|other|second|2nd)[ -]?)?(?:calendar )?(${UNIT})|\b(${NUMBER})[ -](${UNIT})(?:ly)? (?:apart|intervals?)`;
+export const EVERY_SO_OFTEN = pattern`(?:\b(?:every|each|per|once an?|(?:a )?cada|por|al|ao|todos? (?:[ol]o?s )?|de \d\d? em)|(?<=(?:_|${PAYMENT}|one) )an?|\/) ?(?:(${NUMBER}|other|second|2nd)[\s-]?)?(?:calendar )?(${UNIT})|\b(${NUMBER})[ -](${UNIT})(?:ly)? (?:apart|intervals?)`;
 
 export const NAMED_INTERVALS: [RegExp, Interval][] = [
-  [phrases`fortnightly, bi-? ?weekly, (?:two|2)[ -]weekly, (?:every (?:other|second|2nd)|alternate) ${WEEKDAY}s?, catorcenal(?:es)?, p/f`, { days: 14 }],
+  [
+    phrases`fortnightly, bi-? ?weekly, (?:two|2)[ -]weekly, (?:every (?:other|second|2nd)|alternate) ${WEEKDAY}s?, catorcenal(?:es)?, p/f`,
+    { days: 14 },
+  ],
   [phrases`(?:four|4)-weekly`, { days: 28 }],
   [phrases`weekly, (?:every|each) ${WEEKDAY}, semanal(?:es|mente)?, semanais, p/w`, { days: 7 }],
   [phrases`quincenal(?:es|mente)?, quinzena(?:l|is|lmente)`, { days: 15 }],
   [phrases`quarterly, trimestral(?:es)?, trimestrais`, { months: 3 }],
   [phrases`bimestral(?:es)?, bimestrais`, { months: 2 }],
-  [phrases`(?<!semi-|bi-)monthly, mthly, pcm, mensual(?:es|mente)?, mensa(?:l|is|lmente), todo dia \d\d?, same (?:day|date) (?:of )?(?:each|every) month`, { months: 1 }],
+  [
+    phrases`(?<!semi-|bi-)monthly, mthly, pcm, mensual(?:es|mente)?, mensa(?:l|is|lmente), todo dia \d\d?, same (?:day|date) (?:of )?(?:each|every) month`,
+    { months: 1 },
+  ],
 ];
 
 /** Words for a payment that carry its interval. They count when nothing else gives one. */
@@ -51,6 +57,7 @@ const THEN = anyOf`
 `;
 const LEFT = anyOf`left, remain(?:ing)?, to go, outstanding, still to (?:come|pay), restantes, pendientes, mas(?! de)`;
 const MADE = anyOf`paid, made, completed?, done, pagad[oa]s, pag[oa]s`;
+export const COUNT_LABEL = anyOf`(?:number|no\.?|numero|cantidad|quantidade|qtd\.?) (?:of|de) (?:${INTERVAL} )?${PAYMENTS}, ${PAYMENT} count`;
 const N = String.raw`(?<![\d.,#/:-])(${NUMBER})`;
 const IN_FIGURES = String.raw`(?: \(\d+\))?`;
 const NOT_A_PERIOD = String.raw`(?![a-z\d]|[ -]?${UNIT})`;
@@ -58,13 +65,16 @@ const OF = '(?: of | out of | de |/)';
 
 /** The group is the count. An earlier row takes the number from a later one. */
 export const COUNT_PHRASES: [CountKind, RegExp][] = [
-  ['paid', phrases`${N}(?=${OF}\d+ (?:${PAYMENTS} )?${MADE}(?!\s?[AD])), ${N} (?:${PAYMENTS}|${PAYMENT}) ${MADE}(?! [ADI]| (?:every|on|by|from|over|auto)), (?:paid|${PAYMENTS} ${MADE}):?\s${N}(?=${OF}\d|\n)`],
+  [
+    'paid',
+    phrases`${N}(?=${OF}\d+ (?:${PAYMENTS} )?${MADE}(?!\s?[AD])), (?<!of |de )${N} (?:${PAYMENTS}|${PAYMENT}) ${MADE}(?! [ADI]| (?:every|on|by|from|over|auto)), (?:paid|${PAYMENTS} ${MADE}):?\s${N}(?=${OF}\d|\n)`,
+  ],
   [
     'more',
     phrases`
       ${N}${IN_FIGURES} ${FURTHER}(?: ${DESCRIBED},?){0,3}(?: ${PAYMENTS}| ${PAYMENT}|(?= (?:of|at|every|on|to|due|x|will|are|[IAD])|[.,\n]|$))
       ${THEN},? ${N}${IN_FIGURES}(?:(?: ${DESCRIBED},?){0,3} ${PAYMENTS}|(?= ?x| (?:of|at|de|are|will|come|follow|run|fall|go|due|[I]|on D)))
-      (?<!of |de )${N}(?: ${DESCRIBED}){0,2}(?: ${PAYMENTS}| ${PAYMENT})?(?: (?:of|de) ${AMOUNT})? ${LEFT}(?![:\s]{1,2}A), (?:${PAYMENTS} ${LEFT}|remaining ${PAYMENTS})[:\s(]{1,2}${N}${NOT_A_PERIOD}
+      (?<!of |de )${N}(?: ${DESCRIBED}){0,2}(?: ${PAYMENTS}| ${PAYMENT})?(?: (?:of|de) ${AMOUNT})? ${LEFT}(?![: \t]{1,2}A), (?:${PAYMENTS} ${LEFT}|remaining ${PAYMENTS})[:\s(]{1,2}${N}${NOT_A_PERIOD}
     `,
   ],
   [
@@ -72,12 +82,16 @@ export const COUNT_PHRASES: [CountKind, RegExp][] = [
     phrases`
       (?<!${PAYMENT} )${N}${IN_FIGURES}(?:,? ${DESCRIBED}){0,4}[ -]${PAYMENTS}, ${N}[ -](?:part|pay|${PAYMENT} plan), ${N} msi
       (?:pay(?:ing)?|paid|split|divided|spread|slice|paga|pague|dividid[oa]|parcelad[oa]|fraccionad[oa])(?: it| this| evenly| equally)?[ -]?(?:in|into|en|em)[ -]?${N}x?${NOT_A_PERIOD}
-      (?:in|en|em) ${N} ?x, split ${N} ways, ${N} ?x (?=de |sem |com |s/), ${N} lots of
-      (?:(?:number|no\.?|numero|cantidad|quantidade|qtd\.?) (?:of|de) (?:${INTERVAL} )?${PAYMENTS}|${PAYMENTS}|${PAYMENT} count|parcelamento)(?::\s?|[\t\n]|(?<=of [a-zI_ ]{4,24}) | \()${N}(?![.)]? ?[AD]|\t|${OF}\d|\.? ${PAYMENT}|[.)] [a-z])(?=[xX]|[^a-z]|$)${NOT_A_PERIOD}
+      (?:in|en|em) ${N} ?x, split ${N} ways, ${N} ?x(?= (?:de |sem |com |s/)), (?:split|divided) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}, ${N} lots of
+      ${COUNT_LABEL}[:\s]{1,2}${N}${NOT_A_PERIOD}, ${N} (?:in (?:all|total)|altogether|total(?=\))), ${N} times
+      (?:${PAYMENTS}|parcelamento)(?::\s?|[\t\n]| \()${N}(?![.)]? ?[AD]|\t|${OF}\d|\.? ${PAYMENT}|[.)] [a-z])(?=[xX]|[^a-z]|$)${NOT_A_PERIOD}
       (?:${PAYMENT} (?:no\.? ?|#)?(?:\d\d?|one)|${ORDINAL}(?: ${PAYMENT})?)\s?\(?${OF}(?:your |the )?${N}${NOT_A_PERIOD}, (?<=(?:^|[\n\t(:]|paid|made) ?)\d\d?${OF}${N}(?=[\n\t):]| [AD-]| ${MADE}|$), \d\d?${OF}${N}(?= (?:${MADE}|${LEFT}))
     `,
   ],
-  ['times', pattern`\b${N} ?x ?(?:${INTERVAL} )?(?=A)|(?<=[_I] ?)x ?${N}${NOT_A_PERIOD}|\b${N} (?:${INTERVAL} )?(?:of|at) (?=A)`],
+  [
+    'times',
+    pattern`\b${N} ?x ?(?:${INTERVAL} )?(?=A)|(?<=[_I] ?)x ?${N}${NOT_A_PERIOD}|\b${N} (?:${INTERVAL} )?(?:of|at) (?=A)`,
+  ],
 ];
 
 /** How long the plan runs. The groups are the number and the unit. */
@@ -100,7 +114,7 @@ export const SINGLE_PAYMENT = phrases`
 export const PAY_ALL_LATER = phrases`
   pay(?:ing)? later, pay\b[a-zA_ ]{0,30}${DATE}, (?:full|whole|entire) (?:amount|balance|A_*), in full, nothing (?:to pay|due|is due), invoice, paga(?:r|ras)? (?:despues|mas tarde|D_*), pague (?:depois|D_*)
 `;
-export const EQUAL_PAYMENTS = phrases`equal(?:ly)?, even(?:ly)?, the same, same (?:amount|again|size), identical, matching, iguales, iguais, mismo (?:importe|monto), mesmo valor`;
+export const EQUAL_PAYMENTS = phrases`equal(?:ly)?, even(?:ly)?, the same, same (?:amount|again|size), identical, matching, half, quarters?, thirds, iguales, iguais, mismo (?:importe|monto), mesmo valor`;
 export const INTEREST_FREE = phrases`(?:interest|fee).free, (?:no|zero|without) interest, sin interes(?:es)?, sem juros, no.cost, msi`;
 export const WITH_INTEREST = phrases`(?:with|plus|including|includes) interest, interest (?:is )?included, con interes(?:es)?, com juros`;
 export const RATE = phrases`apr, interest, rate, p\.a, per annum, annual, tae, tin, taeg, tan, cat, cet, cft, juros, a\.m, tasa, interes(?:es)?, roi`;
