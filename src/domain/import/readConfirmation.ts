@@ -46,7 +46,7 @@ export function readConfirmation(text: string, context: ReadingContext): Confirm
   const plan = withinLimits(terms, clues.currency ?? context.currency ?? 'USD');
   if (!isPlan(clues, folded, plan, lender)) return {};
   return asConfirmation(
-    { ...partiesOf(clues.text, cased, lender), ...plan, currency: finding(clues.currency) },
+    { ...partiesOf({ text: clues.text, cased, lender }, plan), ...plan, currency: finding(clues.currency) },
     normal,
   );
 }

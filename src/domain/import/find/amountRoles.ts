@@ -73,5 +73,9 @@ export function labelAmounts(
     ];
   });
   relabelCaptioned(text, amounts);
+  // "Tuition fees" and "treatment fee" are the price, not a charge on top of it.
+  const largest = Math.max(...amounts.map(({ cents, role }) => (role === 'unrelated' ? 0 : cents)));
+  for (const amount of amounts)
+    if (amount.role === 'fee' && amount.cents > 0 && amount.cents === largest) amount.role = 'price';
   return amounts;
 }

@@ -1,10 +1,13 @@
 import { MAX_NAME_LENGTH } from '../../limits';
 import { allMatches } from '../text/phrases';
-import { type Span, spanOf } from '../text/spans';
+import { type Span, spanOf, textBefore } from '../text/spans';
 import {
-  AFTER_SHOP,
+  AFTER_SENDER,
+  BEFORE_LENDER,
   BEFORE_SHOP,
+  BEFORE_SHOP_PERHAPS,
   COMPANY_ABBREVIATION,
+  FINANCIAL_NAME,
   GREETING,
   HEADING,
   JOINER,
@@ -17,90 +20,107 @@ export interface Name extends Span {
   name: string;
 }
 
-/** The masked text, and the same characters as they were written. */
-interface Texts {
+/** The masked text, the same characters as they were written, and the known lender in them. */
+export interface NamedText {
   text: string;
   cased: string;
-  /** In lower case. A shop's name stops at it. */
-  lenderName?: string;
+  lender?: LenderMention;
 }
 
 const MOST_TRIES = 12;
 const HEAD_LINES = 8;
+const HEAD_LENGTH = 400;
 
-const isCapitalised = (word: string): boolean => /^(?:\d+-?|[ie])?[A-ZÀ-Þ]/.test(word);
+const isWhole = (words: RegExp, text: string): boolean => words.exec(text)?.[0] === text;
 
 /** The run of capitalised words that starts here. */
-function nameAt({ text, cased, lenderName }: Texts, start: number): Name | undefined {
+function nameAt({ text, cased, lender }: NamedText, start: number): Name | undefined {
   const words = /^[a-z\d&+'. ß-ɏ-]*/.exec(text.slice(start, start + MAX_NAME_LENGTH))![0].split(' ');
   let at = start;
   let end = start;
   for (const word of words) {
     const bare = COMPANY_ABBREVIATION.test(word) ? word : word.replace(/[.'-]+$/, '');
-    const isJoiner = JOINER.test(word);
-    if (
-      !isJoiner &&
-      (!isCapitalised(cased.slice(at, at + word.length)) || NOT_IN_A_NAME.exec(bare)?.[0] === bare)
-    )
-      break;
-    if (at > start && bare === lenderName) break;
-    if (isJoiner && at === start && !isCapitalised(cased.slice(at, at + word.length))) break;
-    if (!isJoiner) end = at + bare.length;
+    const isCapitalised = /^(?:\d+-?|[ie])?[A-ZÀ-ÞĀ-ſ]/.test(cased.slice(at, at + word.length));
+    if (JOINER.test(word)) {
+      if (at === start && !isCapitalised) break;
+    } else {
+      const isOtherWord = isWhole(NOT_IN_A_NAME, bare) || (at > start && bare === lender?.name.toLowerCase());
+      if (!isCapitalised || isOtherWord) break;
+      end = at + bare.length;
+    }
     if (bare !== word || /^(?:co|inc|ltd)\.$/.test(word)) break;
     at += word.length + 1;
   }
   return end - start > 1 ? { start, end, name: cased.slice(start, end) } : undefined;
 }
 
-function isShop({ text }: Texts, { start, end }: Name, lender?: LenderMention): boolean {
-  const words = text.slice(start, end);
-  const named = findLender(words);
+/** A name that is neither a known lender's nor a heading. */
+function otherNameAt(named: NamedText, start: number): Name | undefined {
+  const name = nameAt(named, start);
+  if (!name) return undefined;
+  const words = named.text.slice(start, name.end);
+  const known = findLender(words);
   const isLender =
-    named?.start === 0 &&
-    named.type !== 'shop' &&
-    (named.name === lender?.name || named.end === words.length);
-  return !isLender && HEADING.exec(words)?.[0] !== words;
+    known?.start === 0 &&
+    known.type !== 'shop' &&
+    (known.name === named.lender?.name || known.end === words.length);
+  return isLender || isWhole(HEADING, words) ? undefined : name;
 }
 
-/** Names that open one of the first lines, or follow the lender's "Name:" there. */
-function namesAtHead(texts: Texts, lender?: LenderMention): Name[] {
-  const { text } = texts;
-  const starts = [
-    0,
-    ...allMatches(/[\n\t]/, text.slice(0, Math.min(400, text.includes('A') ? text.indexOf('A') : 400))).map(
-      ({ index }) => index + 1,
-    ),
-  ].slice(0, HEAD_LINES);
-  if (lender && text.startsWith(': ', lender.end)) starts.unshift(lender.end + 2);
-  const sender = SENDER_LINE.exec(text);
-  const fromHeader = sender && nameAt(texts, spanOf(sender).end);
-  const alone = starts
-    .flatMap((start) => nameAt(texts, start) ?? [])
-    .filter(
-      ({ start, end }) =>
-        AFTER_SHOP.test(text.slice(end, end + 16)) &&
-        HEADING.exec(text.slice(start, end))?.index !== 0 &&
-        !GREETING.test(text.slice(Math.max(0, start - 8), start)),
-    );
-  return [...(fromHeader ? [fromHeader] : []), ...alone].filter((name) => isShop(texts, name, lender));
-}
-
-function introducedShop(texts: Texts, introductions: RegExp[], lender?: LenderMention): Name | undefined {
+function introduced(
+  named: NamedText,
+  introductions: RegExp[],
+  accepts: (name: Name) => boolean,
+): Name | undefined {
   for (const introduction of introductions) {
-    for (const match of allMatches(introduction, texts.text).slice(0, MOST_TRIES)) {
-      const name = nameAt(texts, spanOf(match).end);
-      if (name && isShop(texts, name, lender)) return name;
+    for (const match of allMatches(introduction, named.text).slice(0, MOST_TRIES)) {
+      const name = otherNameAt(named, spanOf(match).end);
+      if (name && accepts(name)) return name;
     }
   }
   return undefined;
 }
 
-/** The shop, and whoever heads the message if that is not a known lender. */
-export function findNames(texts: Texts, lender?: LenderMention): { shop?: Name; sender?: Name } {
-  const sender = namesAtHead(texts, lender)[0];
+/** The name in the "From:" line, or the first that opens a line above the amounts or follows "Klarna: ". */
+function nameAtHead(named: NamedText): Name | undefined {
+  const { text, lender } = named;
+  const head = text.slice(0, HEAD_LENGTH).split('A', 1)[0]!;
+  const starts = [0, ...allMatches(/[\n\t]/, head).map(({ index }) => index + 1)].slice(0, HEAD_LINES);
+  if (lender && text.startsWith(': ', lender.end)) starts.unshift(lender.end + 2);
+  const standsAlone = ({ start, end }: Name): boolean => {
+    const isLabel =
+      text[end] === ':' &&
+      text[start - 1] === '\n' &&
+      !(lender && lender.end < start && start - lender.end < 12);
+    const isHeading = HEADING.exec(text.slice(start, end))?.index === 0;
+    return (
+      !isLabel &&
+      !isHeading &&
+      AFTER_SENDER.test(text.slice(end, end + 20)) &&
+      !GREETING.test(textBefore(text, start, 8))
+    );
+  };
+  return (
+    introduced(named, [SENDER_LINE], () => true) ??
+    starts.flatMap((start) => otherNameAt(named, start) ?? []).find(standsAlone)
+  );
+}
+
+const isFinancial = ({ name }: Name): boolean =>
+  name.includes(' ') && FINANCIAL_NAME.test(name.toLowerCase());
+
+/** The shop, and whoever else the message is from. */
+export function findNames(named: NamedText): { shop?: Name; sender?: Name } {
+  const head = nameAtHead(named);
+  const isShop = (name: Name): boolean => !isFinancial(name);
   const shop =
-    introducedShop(texts, BEFORE_SHOP.slice(0, -1), lender) ??
-    sender ??
-    introducedShop(texts, BEFORE_SHOP.slice(-1), lender);
+    introduced(named, BEFORE_SHOP, isShop) ??
+    (head && isShop(head) ? head : introduced(named, [BEFORE_SHOP_PERHAPS], isShop));
+  if (named.lender) return { shop };
+
+  const isOther = ({ name }: Name): boolean => !shop?.name.toLowerCase().includes(name.toLowerCase());
+  const sender =
+    introduced(named, [/^|[\n\t]|\b(?:from|with|your|by) /], isFinancial) ??
+    (head && isOther(head) ? head : introduced(named, BEFORE_LENDER, isOther));
   return { shop, sender };
 }

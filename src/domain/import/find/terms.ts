@@ -11,7 +11,9 @@ import {
   EVERY_SO_OFTEN,
   IMPLIED_INTERVALS,
   NAMED_INTERVALS,
+  OTHER_PERCENTAGE,
   OTHER_PERIOD,
+  PAID_UP_FRONT,
   OTHER_THING_RECURS,
   PERIOD,
   PLAN_LENGTH,
@@ -30,6 +32,8 @@ export interface CountMention extends Span {
 export interface Percentage extends Span {
   value: number;
   isRate: boolean;
+  /** "25% down". */
+  isUpFront: boolean;
 }
 
 const PERCENTAGE = /(?<![\d.,])(\d{1,3}(?:[.,]\d{1,3})?) ?(?:%|percent\b)/;
@@ -44,10 +48,14 @@ export function findPercentages(text: string): Percentage[] {
       sentence.start === span.start ? Math.max(0, span.start - NEARBY) : sentence.start,
       sentence.end,
     );
-    const isShare = /^ (?:down|off|deposit|of|up.?front|cash|back|gst|vat|tax|today|paid|\()/.test(
-      text.slice(span.end, span.end + 10),
-    );
-    return { ...span, value: Number(match[1]!.replace(',', '.')), isRate: !isShare && RATE.test(words) };
+    const after = text.slice(span.end, span.end + NEARBY);
+    const isUpFront = PAID_UP_FRONT.test(after);
+    return {
+      ...span,
+      value: Number(match[1]!.replace(',', '.')),
+      isUpFront,
+      isRate: !isUpFront && !OTHER_PERCENTAGE.test(after) && RATE.test(words),
+    };
   });
 }
 

@@ -2,8 +2,8 @@ import type { AmountMention } from '../find/amountRoles';
 import { amountsAs, type Facts } from '../find/facts';
 import type { CountMention } from '../find/terms';
 import type { CountKind } from '../words/terms';
+import { type Bill, billOf } from './bill';
 import { findRows, type Row } from './rows';
-import { type Bill, billOf } from './total';
 
 /** The facts, with what every way of reading them needs worked out once. */
 export interface Clues extends Facts {

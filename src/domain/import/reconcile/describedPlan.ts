@@ -41,11 +41,11 @@ function unevenSchedule(split: Split, { firstDate, interval, restart }: Timing):
 export function describedPlan(clues: Clues): Findings {
   const split = bestSplit(clues);
   const timing = timingOf(clues, split);
-  const total = split?.total ?? statedTotal(clues.bill, undefined, 0);
+  const total = split?.total ?? statedTotal(clues.bill);
   const payments = split && unevenSchedule(split, timing);
   return {
     amountCents: finding(total.cents, total.source ?? split?.each),
-    count: finding(split?.count, split?.countSource),
+    count: finding(split?.count, split?.source),
     firstDate: timing.firstDate,
     interval: timing.interval,
     schedule: payments && { value: payments, from: [], guess: timing.firstDate?.guess },

@@ -1,9 +1,11 @@
 import { type Day, daysBetween, dayOfMonth, monthLength, monthNumber } from '../../dates/day';
 import type { Interval } from '../../dates/repeat';
 
+const MEAN_MONTH = 30.4375;
+
 /** Roughly, for comparing days with months. */
 export const lengthInDays = (interval: Interval): number =>
-  'days' in interval ? interval.days : interval.months * 30;
+  'days' in interval ? interval.days : interval.months * MEAN_MONTH;
 
 function monthlyStep(days: Day[]): Interval | undefined {
   const months = monthNumber(days[1]!) - monthNumber(days[0]!);

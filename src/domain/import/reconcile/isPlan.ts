@@ -32,7 +32,7 @@ const isListed = (plan: Findings): boolean => (plan.schedule?.from.length ?? 0) 
 
 const hasStatedTotal = ({ bill }: Clues, plan: Findings): boolean =>
   Boolean(bill.repayable ?? bill.principal) ||
-  bill.stated.some(
+  bill.wholes.some(
     (amount) => amount === plan.amountCents?.from[0] && amount.cents === plan.amountCents.value && plan.count,
   );
 

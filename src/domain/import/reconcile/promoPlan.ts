@@ -62,7 +62,7 @@ export function promoPlan(clues: Clues, folded: string): Findings | undefined {
     'payment',
   )[0];
   const billed =
-    amount?.role === 'price' && clues.bill.hasBillLines ? (clues.bill.principal ?? amount) : amount;
+    amount?.role === 'price' && clues.bill.hasAdjustments ? (clues.bill.principal ?? amount) : amount;
   return {
     kind: finding('deferred_interest'),
     amountCents: finding(billed?.cents, billed),

@@ -2,9 +2,9 @@ import type { DateMention } from '../find/dates';
 import type { AmountMention } from '../find/amountRoles';
 import type { Facts } from '../find/facts';
 import { SENTENCE_END } from '../text/sentences';
-import { byStart, type Span } from '../text/spans';
+import { byStart, type Span, textBefore } from '../text/spans';
 import { PAYMENT_AMOUNTS } from '../words/amounts';
-import { PAYMENT_DATES } from '../words/dates';
+import { PAYMENT_DATES, SAME_AGAIN } from '../words/dates';
 
 /** A payment's date, with its amount when one stands beside it. */
 export interface Row extends Span {
@@ -124,10 +124,15 @@ export function findRows(facts: Facts): Row[] {
   const sideways = pairRuns(runs);
   const pairs = sideways.size > 0 ? sideways : pairNeighbours(facts.text, figures, repeated);
 
+  // "$40 today and the rest on 3 May" has no payment word for its second date.
+  const followsPayment = ({ start }: Span): boolean => SAME_AGAIN.test(textBefore(facts.text, start, 30));
+
   return facts.dates.flatMap((date): Row[] => {
     const amount = pairs.get(date);
     const isPayment =
-      amount || (PAYMENT_DATES.includes(date.role) && (date.role !== 'unlabelled' || listed.has(date)));
+      amount ||
+      (PAYMENT_DATES.includes(date.role) &&
+        (date.role !== 'unlabelled' || listed.has(date) || followsPayment(date)));
     if (!isPayment || amount?.cents === 0) return [];
     const ends = amount && sideways.size === 0 ? [date, amount].sort(byStart) : [date];
     return [{ date, amount, start: ends[0]!.start, end: ends.at(-1)!.end }];

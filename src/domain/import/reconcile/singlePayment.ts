@@ -43,7 +43,7 @@ export function singlePayment(clues: Clues, folded: string, hasLender: boolean):
     (isWhole || (PAY_ALL_LATER.test(text) && (!dueAmount || !bill.principal)));
   if ((!named && !isImplied) || clues.checkoutRow?.amount) return undefined;
 
-  const stated = statedTotal({ ...bill, bearsInterest: false }, 1, 0);
+  const stated = statedTotal({ ...bill, bearsInterest: false }, 1);
   const amountCents = finding(stated.cents, stated.source) ?? finding(dueAmount?.cents, dueAmount);
   const purchase = clues.dates.find(({ role }) => role === 'purchase');
   const awaitsShipping = due?.form !== 'written' && FROM_SHIPPING.test(text) && !HAS_SHIPPED.test(text);

@@ -1,160 +1,41 @@
-import { daysBetween } from '../../dates/day';
-import { nthDate } from '../../dates/repeat';
-import { MAX_PAYMENTS } from '../../limits';
 import type { AmountMention } from '../find/amountRoles';
 import { amountsAs } from '../find/facts';
-import { type Span, textBefore } from '../text/spans';
-import { EQUAL_PAYMENTS } from '../words/terms';
+import { EQUAL_PAYMENTS, HALF_UP_FRONT } from '../words/terms';
 import { type Clues, countsAs } from './clues';
+import { countByDates, type CountOption, countOptions } from './counts';
 import { type CheckedTotal, checkTotal, isRounding, statedTotal } from './total';
 
 /** One way to read "so many payments of so much". */
-export interface Split {
-  count: number;
-  countSource?: Span;
-  /** The opening payment comes on top of the counted ones. */
-  isOpeningExtra: boolean;
+export interface Split extends CountOption {
   each?: AmountMention;
   firstCents?: number;
   lastCents?: number;
   total: CheckedTotal;
 }
 
-/** A count, and how much the wording alone speaks for it. */
-interface CountOption {
-  count: number;
-  source?: Span;
-  isOpeningExtra: boolean;
+/** An amount that may be the regular payment. Below a weight of 0, only arithmetic can make it so. */
+interface RegularPayment {
+  each: AmountMention;
   weight: number;
 }
 
-const MEAN_MONTH = 30.44;
-const MOST_OPTIONS = 6;
-const ONE_MORE =
-  /\b(?:and|then|plus|followed by|y|e|mas|mais) (?:an?|one|1|una?|uma?) [a-zI_ ]*$|\b(?:1|one) (?:final|last) [a-zI_ ]*$/;
+const WEIGHTS = { stated: 3, dated: 1, equalToFirst: 0.5, needsProof: -1 };
+const MOST_PAYMENTS_TRIED = 6;
+const PROOF_FACTOR = 2;
+const DATES_AGREE = 3;
+const UNUSED_OPENING_PENALTY = 3;
 
-/** How many steps lead from the first date to the last. */
-function countByDates({ rows, dates, intervals, checkoutRow }: Clues): number | undefined {
-  const first = checkoutRow?.date ?? rows.find(({ date }) => date.role === 'first')?.date;
-  const last = dates.find(({ role }) => role === 'last') ?? dates.find(({ role }) => role === 'deadline');
-  const interval = intervals[0]?.interval;
-  if (!first || !last || !interval) return undefined;
-  const steps = Math.round(
-    daysBetween(first.day, last.day) / ('days' in interval ? interval.days : interval.months * MEAN_MONTH),
-  );
-  return steps > 0 && steps < MAX_PAYMENTS && nthDate(first.day, interval, steps) === last.day
-    ? steps + 1
-    : undefined;
-}
-
-/** The counts that the text states, or that its length or its total gives. */
-function statedCounts(clues: Clues): { count: number; source?: Span; weight: number }[] {
-  const interval = clues.intervals[0]?.interval ?? { months: 1 };
-  const byLength = clues.planLengths.flatMap((source) => {
-    const { interval: length } = source;
-    const count =
-      'months' in length && 'months' in interval
-        ? length.months / interval.months
-        : 'days' in length && 'days' in interval
-          ? length.days / interval.days
-          : 0;
-    // Fortnightly over 6 weeks is 3 payments or 4, so only arithmetic can tell.
-    return 'days' in interval &&
-      interval.days > 7 &&
-      !/fortn|quin/.test(clues.text.slice(source.start, source.end))
-      ? [count, count + 1].map((each) => ({ count: each, source, weight: -2 }))
-      : [{ count, source, weight: 2 }];
-  });
-  const each = amountsAs(clues, 'each')[0];
-  const total = clues.bill.repayable ?? clues.bill.principal ?? amountsAs(clues, 'remaining')[0];
-  const byDivision =
-    each && total && countsAs(clues, 'all').length === 0
-      ? [0, clues.opening?.cents ?? 0].map((paid) => ({
-          count: Math.round((total.cents - paid) / each.cents),
-          weight: -3,
-        }))
-      : [];
-  return [
-    ...countsAs(clues, 'all', 'times').map((source) => ({
-      count: source.count,
-      source,
-      weight: source.kind === 'all' ? 4 : 2.5,
-    })),
-    ...byLength,
-    ...byDivision,
-    { count: countByDates(clues) ?? 0, weight: 1 },
-  ]
-    .filter(({ count }) => Number.isInteger(count) && count > 1)
-    .slice(0, MOST_OPTIONS);
-}
-
-/** A deposit or a last payment may or may not be among the counted ones. The wording leans one way. */
-function countOptions(clues: Clues, each?: AmountMention): CountOption[] {
-  const { opening, paidCount, checkoutRow } = clues;
-  const last = amountsAs(clues, 'last')[0];
-  const isOwnSize =
-    opening &&
-    (!each || Math.abs(opening.cents - each.cents - (clues.bill.fees[0]?.cents ?? 0)) > 99) &&
-    opening.cents !== each?.cents;
-  const isBeforeFirst =
-    checkoutRow?.amount &&
-    checkoutRow.date.role !== 'first' &&
-    clues.rows.some(({ date }) => date.role === 'first' && date.day > checkoutRow.date.day);
-  const leansExtra =
-    (opening && !each && amountsAs(clues, 'remaining').length > 0 && !clues.bill.principal) ||
-    (isOwnSize &&
-      (opening.role === 'deposit' ||
-        isBeforeFirst ||
-        (each && opening.role !== 'first' && checkoutRow?.date.role !== 'first')));
-  const options = statedCounts(clues).flatMap((option): CountOption[] => [
-    { ...option, isOpeningExtra: false, weight: option.weight - (leansExtra ? 1 : 0) },
-    ...(opening
-      ? [
-          {
-            ...option,
-            count: option.count + 1,
-            isOpeningExtra: true,
-            weight: option.weight - (leansExtra ? 0 : 1),
-          },
-        ]
-      : []),
-  ]);
-  const paidByAmount = each && !checkoutRow && clues.bill.paidCents / each.cents;
-  const before =
-    paidCount ??
-    (paidByAmount && Number.isInteger(paidByAmount) ? paidByAmount : undefined) ??
-    Math.max(1, ...clues.rows.map(({ date }) => (date.isSettled && date.number) || 0));
-  const hasOpening =
-    opening ||
-    checkoutRow ||
-    paidCount ||
-    clues.rows.some(({ date }) => date.role === 'first' || date.isSettled);
-  for (const source of countsAs(clues, 'more').slice(0, MOST_OPTIONS)) {
-    options.push({
-      count: source.count + before,
-      source,
-      isOpeningExtra: true,
-      weight: hasOpening ? 3.8 : -1,
-    });
-    options.push({
-      count: source.count,
-      source,
-      isOpeningExtra: false,
-      weight: hasOpening || /left|remain|more/.test(clues.text.slice(source.start, source.end)) ? -2 : 1,
-    });
-  }
-  if (!last) return options;
-  const leansLast = ONE_MORE.test(textBefore(clues.text, last.start, 50)) ? 0.5 : -1.5;
-  return options.flatMap((option) => [
-    option,
-    { ...option, count: option.count + 1, weight: option.weight + leansLast },
-  ]);
-}
-
-/** The amounts that may be the regular payment. A weight below 0 means that only arithmetic can make it so. */
-function regularPayments(clues: Clues): { each: AmountMention; weight: number }[] {
-  const isEqual = EQUAL_PAYMENTS.test(clues.text);
-  const dated = new Set(clues.rows.map(({ amount }) => amount));
+function regularPayments(clues: Clues): RegularPayment[] {
+  const weightOf = (amount: AmountMention): number => {
+    if (amount.role === 'each') return WEIGHTS.stated;
+    if (amount === clues.opening) {
+      return amount.role !== 'deposit' && EQUAL_PAYMENTS.test(clues.text)
+        ? WEIGHTS.equalToFirst
+        : WEIGHTS.needsProof;
+    }
+    const isDated = amount.role !== 'last' && clues.rows.some((row) => row.amount === amount);
+    return amount.role === 'payment' || isDated ? WEIGHTS.dated : WEIGHTS.needsProof;
+  };
   return amountsAs(
     clues,
     'each',
@@ -167,72 +48,80 @@ function regularPayments(clues: Clues): { each: AmountMention; weight: number }[
     'remaining',
     'price',
   )
-    .slice(0, MOST_OPTIONS)
-    .map((each) => {
-      if (each.role === 'each') return { each, weight: 3 };
-      if (each === clues.opening) return { each, weight: isEqual && each.role !== 'deposit' ? 0.5 : -1 };
-      return { each, weight: each.role === 'payment' || (dated.has(each) && each.role !== 'last') ? 1 : -1 };
-    });
+    .slice(0, MOST_PAYMENTS_TRIED)
+    .map((each) => ({ each, weight: weightOf(each) }));
 }
 
-function splitOf(clues: Clues, option: CountOption, each: AmountMention, opening?: AmountMention): Split {
-  const { count, isOpeningExtra, source } = option;
-  const last = amountsAs(clues, 'last')[0];
-  const firstCents = opening?.cents ?? each.cents;
-  const lastCents = last?.cents ?? each.cents;
-  const total = checkTotal(clues.bill, {
-    cents: firstCents + each.cents * (count - 2) + lastCents,
-    count,
-    upFrontCents: isOpeningExtra ? firstCents : 0,
-    firstExtraCents: firstCents - each.cents,
-    parts: [each, opening, last],
-  });
-  return { count, countSource: source, isOpeningExtra, each, firstCents, lastCents, total };
+/** The splits that one payment makes with each count, less those that need a proof and have none. */
+function splitsOf(clues: Clues, { each, weight }: RegularPayment): Split[] {
+  const [last] = amountsAs(clues, 'last');
+  const lastCents = (last ?? each).cents;
+  const openings =
+    clues.opening && clues.opening.cents !== each.cents ? [clues.opening, undefined] : [clues.opening];
+  return countOptions(clues, each).flatMap((option) =>
+    openings.flatMap((opening) => {
+      const firstCents = (opening ?? each).cents;
+      const total = checkTotal(clues.bill, {
+        cents: firstCents + each.cents * (option.count - 2) + lastCents,
+        count: option.count,
+        upFrontCents: option.isOpeningExtra ? firstCents : 0,
+        firstExtraCents: firstCents - each.cents,
+        parts: [each, opening, last],
+      });
+      const penalty = opening === clues.opening ? 0 : UNUSED_OPENING_PENALTY;
+      const isWorded =
+        weight >= 0 &&
+        option.weight >= 0 &&
+        penalty === 0 &&
+        (total.cents !== undefined || each.role === 'each');
+      if (option.count < 2 || (total.proof === 0 && !isWorded)) return [];
+      return [
+        {
+          ...option,
+          each,
+          firstCents,
+          lastCents,
+          total,
+          weight: option.weight + weight + PROOF_FACTOR * total.proof - penalty,
+        },
+      ];
+    }),
+  );
+}
+
+/** "25% down" or "half today", in minor units. */
+function openingByShare({ percentages, text }: Clues, totalCents: number): number | undefined {
+  const percent =
+    percentages.find(({ isUpFront }) => isUpFront)?.value ?? (HALF_UP_FRONT.test(text) ? 50 : undefined);
+  return percent && Math.round((totalCents * percent) / 100);
 }
 
 /** With no regular payment stated, the rest of the total is shared out after the opening payment. */
-function splitOfTotal(clues: Clues, { count, isOpeningExtra, source }: CountOption): Split {
+function splitOfTotal(clues: Clues, option: CountOption): Split {
   const { opening } = clues;
-  const total = statedTotal(clues.bill, count, isOpeningExtra ? (opening?.cents ?? 0) : 0, opening);
+  const total = statedTotal(clues.bill, option.count, opening, option.isOpeningExtra ? opening?.cents : 0);
+  const firstCents = total.cents && (opening?.cents ?? openingByShare(clues, total.cents));
   const isUneven =
-    opening &&
-    total.cents &&
-    opening.cents < total.cents &&
-    !isRounding(opening.cents * count, total.cents, count);
-  return {
-    count,
-    countSource: source,
-    isOpeningExtra,
-    total,
-    firstCents: isUneven ? opening.cents : undefined,
-  };
+    firstCents &&
+    firstCents < total.cents! &&
+    !isRounding(firstCents * option.count, total.cents!, option.count);
+  return { ...option, total, firstCents: isUneven ? firstCents : undefined };
 }
 
-/** Tries every count with every payment, and keeps the one that the wording and the arithmetic bear out best. */
+/** Tries every count with every payment, and keeps the pair that the wording and the arithmetic bear out best. */
 export function bestSplit(clues: Clues): Split | undefined {
-  const scored: { split: Split; score: number }[] = [];
+  const stated = countsAs(clues, 'all').map(({ count }) => count);
   const dated = countByDates(clues);
-  const agreement = (count: number): number =>
-    Math.min(2, countsAs(clues, 'all').filter((said) => said.count === count).length) / 4 +
-    (count === dated ? 3 : 0);
-  for (const { each, weight } of regularPayments(clues)) {
-    for (const option of countOptions(clues, each)) {
-      for (const opening of new Set([clues.opening, undefined])) {
-        const split = splitOf(clues, option, each, opening);
-        const { proof, cents } = split.total;
-        const ignoresOpening = opening !== clues.opening;
-        if (proof === 0 && (weight < 0 || option.weight < 0 || ignoresOpening || (!cents && weight < 3)))
-          continue;
-        scored.push({
-          split,
-          score: 2 * proof + weight + option.weight + agreement(option.count) - (ignoresOpening ? 3 : 0),
-        });
-      }
-    }
-  }
-  for (const option of countOptions(clues)) {
-    if (option.weight >= 0)
-      scored.push({ split: splitOfTotal(clues, option), score: option.weight + agreement(option.count) });
-  }
-  return scored.sort((a, b) => b.score - a.score)[0]?.split;
+  const scoreOf = ({ count, weight }: Split): number =>
+    weight + (stated.includes(count) ? 0.3 : 0) + (count === dated ? DATES_AGREE : 0);
+  const splits = [
+    ...regularPayments(clues).flatMap((payment) => splitsOf(clues, payment)),
+    ...countOptions(clues)
+      .filter(({ weight }) => weight >= 0)
+      .map((option) => splitOfTotal(clues, option)),
+  ];
+  return splits.reduce<Split | undefined>(
+    (best, split) => (!best || scoreOf(split) > scoreOf(best) ? split : best),
+    undefined,
+  );
 }

@@ -127,7 +127,7 @@ export function timingOf(clues: Clues, split?: Split): Timing {
   if (!firstDate || !second || !interval || nthDate(firstDate.value, interval.value, 1) === second.day)
     return { firstDate, interval };
   const step = intervalOf([firstDate.value, second.day]);
-  const isClose = step && Math.abs(lengthInDays(step) - lengthInDays(interval.value)) === 0;
+  const isClose = step && Math.abs(lengthInDays(step) - lengthInDays(interval.value)) < 1;
   return isClose
     ? { firstDate, interval }
     : { firstDate, restart: { day: second.day, interval: interval.value } };

@@ -1,7 +1,6 @@
 import type { AmountMention } from '../find/amountRoles';
-import { amountsAs, type Facts } from '../find/facts';
 import type { AmountRole } from '../words/amounts';
-import { INTEREST_FREE, WITH_INTEREST } from '../words/terms';
+import type { Bill } from './bill';
 
 /** What some payments add up to. */
 export interface Sum {
@@ -26,119 +25,88 @@ export interface CheckedTotal {
   addToEach: number;
 }
 
+export const UNKNOWN_TOTAL: CheckedTotal = { proof: 0, addToFirst: 0, addToEach: 0 };
+export const STRONG_PROOF = 5;
+const WEAK_PROOF = 2;
 const PROOF_BY_ROLE: Partial<Record<AmountRole, number>> = {
-  repayable: 6,
-  financed: 5,
-  total: 5,
-  price: 5,
-  promotional: 5,
+  repayable: STRONG_PROOF + 1,
+  financed: STRONG_PROOF,
+  total: STRONG_PROOF,
+  price: STRONG_PROOF,
+  promotional: STRONG_PROOF,
   remaining: 4,
   unlabelled: 3,
   paid: 3,
-  payment: 2,
-  each: 2,
-  first: 2,
 };
-const MOST_CANDIDATES = 4;
 const STEEPEST_UNSTATED_INTEREST = 1.6;
 
-const centsOf = (amounts: AmountMention[]): number => amounts.reduce((sum, { cents }) => sum + cents, 0);
-
-/** "A gap of under one minor unit per payment is rounding." */
+/** A gap of under one minor unit per payment. */
 export const isRounding = (a: number, b: number, count: number): boolean => Math.abs(a - b) < count;
 
-/** The stated figures that a sum is held against. */
-export interface Bill {
-  stated: AmountMention[];
-  repayable?: AmountMention;
-  /** The price or loan, before interest. Undefined when the text gives two. */
-  principal?: AmountMention;
-  fees: AmountMention[];
-  feeOnEachCents: number;
-  interestCents: number;
-  deductions: number[];
-  paidCents: number;
-  bearsInterest: boolean;
-  isInterestFree: boolean;
-  hasBillLines: boolean;
-}
-
-export function billOf(facts: Facts): Bill {
-  const largest = (role: AmountRole): AmountMention[] =>
-    amountsAs(facts, role).sort((a, b) => b.cents - a.cents);
-  const principals =
-    (['financed', 'total', 'price'] as const).map(largest).find((found) => found.length > 0) ?? [];
-  const interestCents = largest('interest')[0]?.cents ?? 0;
-  const deductions = amountsAs(facts, 'deduction');
-  const rate = facts.percentages.find(({ isRate }) => isRate);
-  return {
-    stated: (Object.keys(PROOF_BY_ROLE) as AmountRole[]).flatMap((role) =>
-      largest(role).slice(0, MOST_CANDIDATES),
-    ),
-    repayable: largest('repayable')[0],
-    principal: principals.length === 1 || principals[0]?.role === 'total' ? principals[0] : undefined,
-    fees: amountsAs(facts, 'fee'),
-    feeOnEachCents: largest('feeOnEach')[0]?.cents ?? 0,
-    interestCents,
-    deductions: deductions.length > 0 ? [centsOf(deductions), deductions.at(-1)!.cents] : [],
-    paidCents: largest('paid')[0]?.cents ?? 0,
-    bearsInterest: interestCents > 0 || (rate?.value ?? 0) > 0 || WITH_INTEREST.test(facts.text),
-    isInterestFree: rate?.value === 0 || INTEREST_FREE.test(facts.text),
-    hasBillLines: deductions.length > 0 || amountsAs(facts, 'billLine').length > 0,
-  };
-}
-
-/** Whether a stated figure already holds the fees: it says so, or it is a total that comes after them. */
+/** Whether a stated figure already holds the one-off fees: it says so, or it is a total that comes after them. */
 const holdsFees = (bill: Bill, stated?: AmountMention): boolean =>
   stated?.role === 'repayable' ||
-  bill.fees.every(
+  bill.oneOffFees.every(
     ({ isIncluded, start }) => isIncluded || (stated?.role === 'total' && start < stated.start),
   );
 
-function withFees(
+function plusFees(
   bill: Bill,
   cents: number,
   count: number,
-  areInside: { once: boolean; each: boolean },
-): Omit<CheckedTotal, 'proof'> {
-  const addToFirst = areInside.once ? 0 : centsOf(bill.fees);
-  const addToEach = areInside.each ? 0 : bill.feeOnEachCents;
-  return { cents: cents + addToFirst + addToEach * count, addToFirst, addToEach };
+  holds: { oneOff: boolean; onEach: boolean },
+): CheckedTotal {
+  const addToFirst = holds.oneOff ? 0 : bill.oneOffFeeCents;
+  const addToEach = holds.onEach ? 0 : bill.feeOnEachCents;
+  return { cents: cents + addToFirst + addToEach * count, proof: 0, addToFirst, addToEach };
 }
 
-/** Looks for a stated figure that equals the sum, alone or with the fees, interest, deposit or deductions. */
-function proven(bill: Bill, sum: Sum): CheckedTotal | undefined {
-  const onceCents = centsOf(bill.fees);
-  const feeCents = onceCents + bill.feeOnEachCents * sum.count;
-  // Payments that fall short of the price are not borne out by some lesser figure.
-  const isShort = sum.cents + sum.count < (bill.principal?.cents ?? 0) && !bill.hasBillLines;
-  let best: CheckedTotal | undefined;
-  for (const source of bill.stated) {
-    if (sum.count > 1 && sum.parts.includes(source)) continue;
-    if (isShort && PROOF_BY_ROLE[source.role]! < PROOF_BY_ROLE.price!) continue;
-    const offsets = [
-      source.role === 'remaining' ? bill.paidCents : 0,
-      sum.upFrontCents,
-      ...bill.deductions.map((cents) => -cents),
-    ];
-    for (const fees of new Set([feeCents, 0, -feeCents])) {
-      for (const offset of new Set(offsets.flatMap((cents) => [cents, cents + bill.interestCents]))) {
-        const cents = source.cents + fees + offset;
-        const proof = PROOF_BY_ROLE[source.role]! + (fees > 0 ? 1.5 : 0) - (offset === offsets[0] ? 0 : 1);
-        if (!isRounding(cents, sum.cents, sum.count) || proof <= (best?.proof ?? 0)) continue;
-        const once =
-          fees > 0 || (fees === 0 && (holdsFees(bill, source) || sum.firstExtraCents === onceCents));
-        const each = fees > 0 || (fees === 0 && source.role === 'repayable');
-        best = { ...withFees(bill, cents, sum.count, { once, each }), proof, source };
-      }
+/** The best way in which one stated figure gives the sum: alone, or with the fees, interest, deposit or deductions. */
+function provenBy(bill: Bill, sum: Sum, source: AmountMention): CheckedTotal | undefined {
+  const feeCents = bill.oneOffFeeCents + bill.feeOnEachCents * sum.count;
+  const plain = source.role === 'remaining' ? bill.paidCents : 0;
+  const adjustments = [plain, sum.upFrontCents, ...bill.deductions.map((cents) => -cents)];
+  for (const fees of feeCents ? [feeCents, 0, -feeCents] : [0]) {
+    for (const adjustment of adjustments) {
+      const base = source.cents + fees + adjustment;
+      const cents = isRounding(base, sum.cents, sum.count) ? base : base + bill.interestCents;
+      if (!isRounding(cents, sum.cents, sum.count)) continue;
+      const holds = {
+        oneOff:
+          fees > 0 ||
+          (fees === 0 && (holdsFees(bill, source) || sum.firstExtraCents === bill.oneOffFeeCents)),
+        onEach: fees > 0 || (fees === 0 && source.role === 'repayable'),
+      };
+      // A sum that accounts for the fees explains more of the text; one that needs adjusting, less.
+      const proof =
+        (PROOF_BY_ROLE[source.role] ?? WEAK_PROOF) + (fees > 0 ? 1.5 : 0) - (adjustment === plain ? 0 : 1);
+      return { ...plusFees(bill, cents, sum.count, holds), proof, source };
     }
+  }
+  return undefined;
+}
+
+function proven(bill: Bill, sum: Sum): CheckedTotal | undefined {
+  // Payments that fall short of the price are not borne out by some lesser figure, such as the balance.
+  const isShort =
+    sum.cents + sum.count < (bill.principal?.cents ?? 0) &&
+    (!bill.hasAdjustments || bill.principal?.role !== 'price');
+  let best: CheckedTotal | undefined;
+  for (const source of bill.wholes) {
+    if (
+      sum.parts.includes(source) ||
+      (isShort && (PROOF_BY_ROLE[source.role] ?? 0) < STRONG_PROOF && bill.deductions.length === 0)
+    )
+      continue;
+    const found = provenBy(bill, sum, source);
+    if (found && found.proof > (best?.proof ?? 0)) best = found;
   }
   return best;
 }
 
 /** Whether payments may differ from the price without either being misread. */
 function explainsGap(bill: Bill, sum: Sum, principal: AmountMention): boolean {
-  if (principal.role === 'price' && bill.hasBillLines) return true;
+  if (principal.role === 'price' && bill.hasAdjustments) return true;
   if (sum.cents < principal.cents) return false;
   const isLoanLike =
     !bill.isInterestFree && sum.count > 4 && sum.cents < principal.cents * STEEPEST_UNSTATED_INTEREST;
@@ -149,48 +117,49 @@ function explainsGap(bill: Bill, sum: Sum, principal: AmountMention): boolean {
 export function checkTotal(bill: Bill, sum: Sum): CheckedTotal {
   const found = proven(bill, sum);
   if (found) return found;
-  const unproven = { proof: 0, addToFirst: 0, addToEach: 0 };
   const { repayable, principal } = bill;
   if (repayable) {
     // A loan's last payment is often a little off the others.
-    const cents = [repayable.cents, repayable.cents + sum.upFrontCents].find(
-      (each) => Math.abs(each - sum.cents) < sum.cents / sum.count / 4,
-    );
-    return { ...unproven, cents, source: repayable, proof: cents ? 2 : 0 };
+    const isNear = (cents: number): boolean => Math.abs(cents - sum.cents) < sum.cents / sum.count / 4;
+    const cents = [repayable.cents, repayable.cents + sum.upFrontCents].find(isNear);
+    return cents ? { ...UNKNOWN_TOTAL, cents, source: repayable, proof: WEAK_PROOF } : UNKNOWN_TOTAL;
   }
-  if (principal && !explainsGap(bill, sum, principal)) return unproven;
-  const once = holdsFees(bill) || sum.firstExtraCents === centsOf(bill.fees);
-  return { ...withFees(bill, sum.cents, sum.count, { once, each: false }), proof: 0 };
+  if (principal && !explainsGap(bill, sum, principal)) return UNKNOWN_TOTAL;
+  const oneOff = holdsFees(bill) || sum.firstExtraCents === bill.oneOffFeeCents;
+  return plusFees(bill, sum.cents, sum.count, { oneOff, onEach: false });
+}
+
+/** The one amount of a text that labels none as its price. */
+function loneAmount({ wholes }: Bill, count?: number, opening?: AmountMention): AmountMention | undefined {
+  const loose = wholes.filter(
+    (amount) =>
+      amount.role === 'price' ||
+      (amount.role === 'unlabelled' && amount !== opening) ||
+      (amount.role === 'paid' && !count),
+  );
+  return loose.length === 1 ? loose[0] : undefined;
 }
 
 /** All that will be paid, when the text gives no payment to multiply. */
 export function statedTotal(
   bill: Bill,
-  count: number | undefined,
-  upFrontCents: number,
+  count?: number,
   opening?: AmountMention,
+  upFrontCents = 0,
 ): CheckedTotal {
-  const none = { proof: 0, addToFirst: 0, addToEach: 0 };
-  if (bill.repayable) return { ...none, cents: bill.repayable.cents, source: bill.repayable };
-  const loose = bill.stated.filter(
-    (amount) => (amount.role === 'unlabelled' && amount !== opening) || (amount.role === 'paid' && !count),
-  );
-  const balance = bill.stated.find(({ role }) => role === 'remaining');
+  const { repayable, principal, balance } = bill;
+  if (repayable) return { ...UNKNOWN_TOTAL, cents: repayable.cents, source: repayable };
   const settledCents = bill.paidCents || upFrontCents;
-  if (!bill.principal && balance && settledCents)
-    return { ...none, cents: balance.cents + settledCents, source: balance };
-  const source =
-    bill.principal ??
-    (loose.length === 1 && !bill.stated.some(({ role }) => role === 'price') ? loose[0] : undefined);
+  if (!principal && balance && settledCents)
+    return { ...UNKNOWN_TOTAL, cents: balance.cents + settledCents, source: balance };
+
+  const source = principal ?? loneAmount(bill, count, opening);
   // The price of a loan is not what it costs.
-  if (!source || (bill.bearsInterest && bill.interestCents === 0) || (bill.feeOnEachCents > 0 && !count))
-    return none;
-  const holdsInterest = bill.stated.some(({ cents }) => cents + bill.interestCents === source.cents);
+  const hasUnknownCost =
+    (bill.bearsInterest && bill.interestCents === 0) || (bill.feeOnEachCents > 0 && !count);
+  if (!source || hasUnknownCost) return UNKNOWN_TOTAL;
+  const holdsInterest = bill.wholes.some(({ cents }) => cents + bill.interestCents === source.cents);
   const cents =
     source.cents + (holdsInterest ? 0 : bill.interestCents) + (source.role === 'financed' ? upFrontCents : 0);
-  return {
-    ...withFees(bill, cents, count ?? 0, { once: holdsFees(bill, source), each: false }),
-    proof: 0,
-    source,
-  };
+  return { ...plusFees(bill, cents, count ?? 0, { oneOff: holdsFees(bill, source), onEach: false }), source };
 }

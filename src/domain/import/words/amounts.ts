@@ -42,14 +42,14 @@ export const PAYMENT_AMOUNTS: AmountRole[] = [
 ];
 
 const FEE = anyOf`fees?, (?:service|admin|booking|set.?up|processing) charge, comision(?: de [a-z]+)?, tarifa, taxa(?! de juros), comissao, gastos de [a-z]+, cargo por servicio`;
-const DEPOSIT = anyOf`down.?payment, deposit, up.?front(?: payment)?, advance, entrada, enganche, anticipo, sinal, (?:pago|cuota) inicial`;
+const DEPOSIT = anyOf`down.?payment, deposit, up.?front(?: payment| cost)?, advance, entrada, enganche, anticipo, sinal, (?:pago|cuota) inicial`;
 const LIMIT = anyOf`
   limit, (?:spending|purchase|purchasing|buying|shopping) power, credit line, line of credit, limite, linea de credito, cupo
   available(?: (?:to spend|credit|balance|funds))?, (?:left )?to spend, avl (?:bal|lmt), (?:saldo )?(?:disponible|disponivel)
 `;
 const REWARD = anyOf`cash.?back, daily cash, rewards?, points, bonus, earned, saved, savings?, ahorr[a-z]+`;
 const DEDUCTION = anyOf`
-  discount, coupon, voucher, promo code, gift card, store credit, trade.in(?: credit| value)?, insurance(?: paid| covered| pays| payment)?, part.exchange
+  discount, coupon, voucher, promo code, gift card, store credit, trade.in(?: credit| value)?, insurance(?: paid| covered| pays| payment)?, part.exchange, financial aid, scholarship
   descuento, desconto, cupom, cupon
 `;
 const LAST = anyOf`last, final, ultim[oa], balloon`;
@@ -110,7 +110,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
     role: 'financed',
     before: phrases`
       (?:total |amount )?financed(?: amount)?, (?:loan|plan|credit|finance|booking) (?:amount|total|value), amount of credit, principal, borrow(?:ed|ing)
-      (?:loan|plan|credit) (?:of|for), financiad[oa], (?:prestamo|credito|emprestimo|financiamento) de
+      (?:loan|plan|credit) (?:of|for), (?:your|patient) (?:portion|share|responsibility), financiad[oa], (?:prestamo|credito|emprestimo|financiamento) de
     `,
     after: following`loan, financed, (?:payment )?plan`,
   },
@@ -176,6 +176,6 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
 
 /** A fee that the other figures already contain. */
 export const INCLUDED = phrases`incl(?:\.|udes?|uding|uded|usive)?, covers, of which, built in, inclu[iy][a-z]*`;
-/** A fee that will not be charged. */
-export const WAIVED = phrases`waived, optional, refunded, exent[oa], isent[oa]`;
+/** A fee that will not, or only might, be charged. */
+export const WAIVED = phrases`late, miss(?:ed|ing)?, returned, fail(?:s|ed)?, declined, overdue, past due, bounced?, dishonou?red, if, may, might, (?:can|to) (?:reschedule|move|change), waived, optional, refunded, exent[oa], isent[oa]`;
 export const NEGATIVE_SIGN = pattern`(?:^|[\s:(])-$`;

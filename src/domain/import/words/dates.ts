@@ -1,7 +1,7 @@
 import type { RoleWords } from '../text/labels';
 import { anyOf, pattern, phrases } from '../text/phrases';
 import { AMOUNT, INTERVAL } from '../text/spans';
-import { following, numberedWords, PAYMENT, PAYMENTS, wordTable } from './common';
+import { following, numberedWords, ORDINAL, PAYMENT, PAYMENTS, wordTable } from './common';
 
 export const MONTHS = numberedWords(`
   january jan enero ene janeiro, february feb febrero fevereiro fev, march mar marzo marco, april apr abril abr,
@@ -71,7 +71,7 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
     before: withNoAmountAfter`
       (?:order|purchase|transaction|txn|trans|invoice|booking|sale|agreement|contract|loan|receipt) date, date of (?:purchase|order|sale|transaction|service|agreement)
       ordered, purchased, bought, placed, booked, created, opened, signed, issued, approved, confirmed, shipped, dispatched, spent, converted, moved to ${INTERVAL}, disbursed
-      (?:purchase|order|transaction|txn|spend)(?: [a-z]+){0,3} (?:on|made|dated), (?:purchase|order)(?: of ${AMOUNT})? (?:at|from|with) [a-z&' -]{2,40} on(?= $), ${AMOUNT} at [a-z&' -]{2,40} on(?= $)
+      (?:purchase|order|transaction|txn|spend)(?: [a-z]+){0,3} (?:on|made|dated), (?:purchase|order)(?: of ${AMOUNT})? (?:at|from|with) [a-z&' -]{2,40} on(?= $), (?<!(?:due|payment of|pay) )(?:${AMOUNT} at|(?:pay|over|in|used?) [a-z\d ]{1,12} at) [a-z&' -]{2,40} on(?= $)
       (?:fecha|data) d[aeo]l? (?:la )?(?:compra|pedido|operacion|transacao), (?:feito|feita|realizad[oa]|aprovad[oa]) (?:em|el), compra(?:do)? (?:del?|em|el)(?= $)
     `,
   },
@@ -99,6 +99,14 @@ export const DUE = phrases`
   venc[a-z]+, vto, pag[a-z]+, cobr[a-z]+, debit[a-z]+, entrada, enganche
 `;
 
+/** "Payment 2", "second instalment", "2 of 4", or a bare "2" that starts a row. One group holds the number. */
+export const PAYMENT_NUMBER = pattern`${anyOf`
+  \b${PAYMENT} (?:no\.? ?|#)?(\d\d?)\b
+  \b(${ORDINAL})(?: ${PAYMENT}| one| of| is| on| due|:|\t)
+  \b(\d\d?)(?: of | de |\/)\d\d?\b(?! (?:[a-z]+ )?(?:paid|made|complete|pag|left|remain))
+  ^\s*#?(\d\d?)[.)\t ]\s*(?:A_*\s*)?$
+`}`;
+
 export const SETTLED = phrases`
   (?<!(?:be|not|if|to) )(?:paid|charged|collected|taken|made|received|completed?|processed|settled|debited), took, done, pagad[oa], cobrad[oa], paga, pagaste
 `;
@@ -107,9 +115,11 @@ export const MAIL_DATE = pattern`(?:^|\n)(?:date|sent|fecha|data|enviad[oa](?: e
 export const MAIL_HEADER = pattern`(?:^|\n)(?:from|subject|to|de|asunto|assunto|para):`;
 export const QUOTE_INTRODUCTION = phrases`wrote:, escribio:, escreveu:`;
 /** A line that holds only the date of the message itself. */
-export const DATELINE = pattern`^\s*(?:(?:date|dated|fecha|data)[:\s]*)?$`;
+export const DATELINE = pattern`^(?:date|dated|fecha|data):? $`;
 /** A period that runs from a day which the text may not give. */
 export const FROM_SHIPPING = phrases`
   (?:after|from|of|once|when) (?:[a-z']+ ){0,3}(?:ships?|shipped|shipping|shipment|dispatch(?:ed|es)?|deliver(?:y|ed)|sent), (?:tras|desde|despues de)l? (?:el )?envio
 `;
 export const HAS_SHIPPED = phrases`(?:has|have|was|were|just) (?:been |now )?(?:shipped|dispatched|sent), (?:shipped|dispatched) D`;
+/** Ends the words before a date that has another payment without naming it. */
+export const SAME_AGAIN = pattern`\b(?:half|rest|remainder|balance|other|another|same|again|then|resto)(?: on| by| el| em)? $`;

@@ -21,12 +21,20 @@ export const BEFORE_SHOP: RegExp[] = [
   `}(?: name)?(?::\s?|[\t\n]| - )`,
   pattern`\b(?:${ORDER}|${AMOUNT}|spent|bought|ordered|shopped|used|approved|confirmed)(?: (?:#|no\.? )?[a-z-]*\d[\w-]*)?(?: ${DATE}| of ${AMOUNT}| on ${DATE})? (?:at|from|with|@|on(?= [a-z])) |(?:shipped|sold|dispatched) by |\b(?:${COMPRA}|${AMOUNT}|\dx|aprovad[oa]|aprobad[oa]) (?:en|em|n[ao]|con|com) `,
   pattern`\b(?:your|the|tu|su|sua) (?:${AMOUNT} )?(?=(?:[a-z&'.+-]+ ){1,5}(?:order|purchase|booking|basket))`,
-  pattern`\b(?:at|(?:${ORDER}|${AMOUNT}|pay in \d|\d) (?:for|to)|(?:thanks|thank you) for choosing|(?:order confirmed|schedule|approved|new plan|confirmation)(?::| -)) `,
-  pattern`\b(?:from|with|for|en|em|n[ao]) `,
+  pattern`\b(?:at|(?:${ORDER}|${AMOUNT}|pay in \d|\d) (?:for|to)|(?:thanks|thank you) for choosing|(?:order confirmed|schedule|approved|confirmed|new plan|confirmation|purchase)(?::| -)) `,
 ];
+export const BEFORE_SHOP_PERHAPS = pattern`\b(?:from|with|for|your|you paid|en|em|n[ao]) `;
+
+/** What comes before the name of a lender that is not on the list. */
+export const BEFORE_LENDER: RegExp[] = [
+  pattern`\b(?:lender|creditor|financed by|provided by|(?:loan|invoice|credit|plan) (?:from|with)|(?:pay|paid|paying|split)(?: [a-z\d]+){0,3} (?:with|using|through|via)):? `,
+  pattern`\nthe (?=[a-z &]{2,30} (?:team|crew))|\n(?:team|equipo|equipe) `,
+  pattern`\b(?:your|using|choosing|with|via|tu|con|com) `,
+];
+export const FINANCIAL_NAME = phrases`bank, banco, credit union, finance, financial, financiera, financeira, lending, credit, credito`;
 
 /** What comes after a shop's name that stands alone at the start of a sentence. */
-export const AFTER_SHOP = pattern`^(?:[\n\t:]|$| - |, A| A| (?:paid|order|purchase|has|is|receipt|payment plan)\b)`;
+export const AFTER_SENDER = pattern`^(?:[\n\t:]|$| - |, A| A| (?:paid|order|purchase|has|is|receipt|payment plan|confirms?|credit card)\b)`;
 export const SENDER_LINE = pattern`(?:^|\n)(?:from|de): "?`;
 
 /** Words that join the parts of a name. */
@@ -37,12 +45,12 @@ export const COMPANY_ABBREVIATION = /^(?:co|inc|ltd|bros|st|dr|mt|corp|pty|s\.a|
 export const NOT_IN_A_NAME = phrases`
   (?:${INSTALMENTS}|payment|instal?lment|emi|order|purchase|total|amount|subtotal|date|due|paid|pay|paying|plans?|loan|receipt|invoice|confirm[a-z]*|approved|schedule|summary|details|balance|apr)
   is, are, was, has, have, will, went, on, in, at, for, with, from, to, via, using, your, you, you're, we, we've, our, this, it, thanks?, hi, hello, hey, dear, when, if, split, today, checkout
-  visa, mastercard, debit, card, account, autopay, interest, first, next, ref, no, fwd?, re, subject, sent, reply, stop, status, upcoming, remaining, monthly, agreement, financing, promotion[a-z]*
+  device, visa, mastercard, debit, card, account, autopay, interest, first, next, ref, no, fwd?, re, subject, sent, reply, stop, status, upcoming, remaining, monthly, agreement, financing, promotion[a-z]*
   hola, ola, oi, tu, su, sua, seu, compra, pedido, pago, paga, por, con, com, em, en, se, foi, fue, ha, fecha, data, cartao, tarjeta, gracias, obrigad[oa], resumen, resumo
 `;
 
 /** Lines that head a message or a screen without naming anyone. */
 export const HEADING = phrases`
   ${NUMBER}(?=$), back, home(?=$), done, success, congratulations, great, good, nice, all set, welcome, forwarded, original, begin, message, messages, now, inbox, overview, activity, timeline, active, manage
-  view, items?, notifications?, alert, important, text, sms, mr, mrs, ms, customer, cardholder, lte, 5g, wallet, help, new, shipping, delivery, tax, heads, just, here, please, app, us, me, store, merchant, shop(?=$)
+  view, items?, notifications?, alert, important, text, sms, mr, mrs, ms, customer, cardholder, lte, 5g, wallet, help, new, shipping, delivery, tax, heads, just, here, please, app, us, me, eligible, otp, pin, store, merchant, shop(?=$)
 `;

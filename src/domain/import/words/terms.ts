@@ -52,7 +52,7 @@ const DESCRIBED = anyOf`
 `;
 const FURTHER = anyOf`more, further, remaining, additional, other, subsequent, upcoming, future, later, following`;
 const THEN = anyOf`
-  ${FURTHER}, another, next, last, final, then(?: pay| make| by)?, followed by, plus, rest (?:in|over|as|across|is split into), (?:remainder|balance) (?:in|over)
+  ${FURTHER}, another, next, last, final, then(?: pay| make| by)?, followed by, plus, rest (?:in|over|as|across|is split into), (?:remainder|balance) (?:in|over), (?<=(?:left to pay|remaining|rest|remainder)[a-z: \t]{1,9}A_{1,14} )(?:in|over|across)
   mais, mas, luego, despues, depois, otr[oa]s, outr[oa]s, restantes, siguientes, proxim[oa]s, quedan, restam, faltam, faltan, resto en, restante em
 `;
 const LEFT = anyOf`left, remain(?:ing)?, to go, outstanding, still to (?:come|pay), restantes, pendientes, mas(?! de)`;
@@ -132,3 +132,12 @@ export const PROMOTION = phrases`
   P_* (?:[a-z]+ ){0,2}(?:until|for \d+ months|period|offer), no interest (?:until|for), \d+ months? (?:interest.free|no interest), buy now,? pay (?:later|in|nothing)
 `;
 export const PROMOTION_LENGTH = pattern`\b${N}[ -]?(months?|mos?|meses|days|dias)\b`;
+
+/** Ends the words before a last payment that comes on top of the counted ones. */
+export const ONE_MORE_PAYMENT = pattern`\b(?:(?:and|then|plus|followed by|y|e|mas|mais) (?:an?|one|1|una?|uma?)|(?:1|one) (?:final|last)) [a-zI_ ]*$`;
+export const STILL_TO_COME = phrases`left, remain[a-z]*, more, to go`;
+export const HALF_UP_FRONT = phrases`half(?: [a-z]+){0,2} (?:D_*|down), la mitad D_*, metade D_*`;
+/** What follows a percentage that is paid at once. */
+export const PAID_UP_FRONT = pattern`^ (?:\(.?\d|(?:(?:is|was) )?(?:down|deposit|up.?front|today|paid|due today|now|at checkout|de entrada|hoy|hoje)\b)`;
+/** What follows a percentage that is no interest rate. */
+export const OTHER_PERCENTAGE = pattern`^ (?:off|of|cash|back|gst|vat|tax)`;

@@ -1,0 +1,72 @@
+import type { AmountMention } from '../find/amountRoles';
+import { amountsAs, type Facts } from '../find/facts';
+import type { AmountRole } from '../words/amounts';
+import { INTEREST_FREE, WITH_INTEREST } from '../words/terms';
+
+/** The stated figures that payments are held against. */
+export interface Bill {
+  /** Every amount that might be the whole. */
+  wholes: AmountMention[];
+  repayable?: AmountMention;
+  /** The price or loan, before interest. Undefined when the text gives two. */
+  principal?: AmountMention;
+  balance?: AmountMention;
+  oneOffFees: AmountMention[];
+  oneOffFeeCents: number;
+  feeOnEachCents: number;
+  interestCents: number;
+  /** What may have been taken off the price: all the deductions, or only the last. */
+  deductions: number[];
+  paidCents: number;
+  bearsInterest: boolean;
+  isInterestFree: boolean;
+  /** Tax, delivery or a discount stands between a price and what is paid. */
+  hasAdjustments: boolean;
+}
+
+const WHOLES: AmountRole[] = [
+  'repayable',
+  'financed',
+  'total',
+  'price',
+  'promotional',
+  'remaining',
+  'unlabelled',
+  'paid',
+  'payment',
+  'each',
+  'first',
+];
+const MOST_OF_A_ROLE = 4;
+
+const centsOf = (amounts: AmountMention[]): number => amounts.reduce((sum, { cents }) => sum + cents, 0);
+
+export function billOf(facts: Facts): Bill {
+  const largestFirst = (role: AmountRole): AmountMention[] =>
+    amountsAs(facts, role).sort((a, b) => b.cents - a.cents);
+  const principals =
+    (['financed', 'total', 'price'] as const).map(largestFirst).find((found) => found.length > 0) ?? [];
+  const interestCents = largestFirst('interest')[0]?.cents ?? 0;
+  const oneOffFees = amountsAs(facts, 'fee');
+  const deductions = amountsAs(facts, 'deduction');
+  const rate = facts.percentages.find(({ isRate }) => isRate);
+  return {
+    wholes: WHOLES.flatMap((role) => largestFirst(role).slice(0, MOST_OF_A_ROLE)),
+    repayable: largestFirst('repayable')[0],
+    principal: principals.length === 1 || principals[0]?.role === 'total' ? principals[0] : undefined,
+    balance: largestFirst('remaining')[0],
+    oneOffFees,
+    oneOffFeeCents: centsOf(oneOffFees),
+    feeOnEachCents: largestFirst('feeOnEach')[0]?.cents ?? 0,
+    interestCents,
+    deductions: deductions.length > 0 ? [centsOf(deductions), deductions.at(-1)!.cents] : [],
+    paidCents: largestFirst('paid')[0]?.cents ?? 0,
+    bearsInterest: interestCents > 0 || (rate?.value ?? 0) > 0 || WITH_INTEREST.test(facts.text),
+    isInterestFree: rate?.value === 0 || INTEREST_FREE.test(facts.text),
+    hasAdjustments: deductions.length > 0 || amountsAs(facts, 'billLine').length > 0,
+  };
+}
+
+/** A stated figure that no interest comes on top of. */
+export const finalPrice = (bill: Bill): AmountMention | undefined =>
+  bill.repayable ?? (bill.bearsInterest ? undefined : bill.principal);

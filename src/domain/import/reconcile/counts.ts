@@ -1,0 +1,131 @@
+import { daysBetween } from '../../dates/day';
+import { type Interval, nthDate } from '../../dates/repeat';
+import { MAX_PAYMENTS } from '../../limits';
+import type { AmountMention } from '../find/amountRoles';
+import { amountsAs } from '../find/facts';
+import type { IntervalMention } from '../find/terms';
+import { type Span, textBefore } from '../text/spans';
+import { ONE_MORE_PAYMENT, STILL_TO_COME } from '../words/terms';
+import { type Clues, countsAs } from './clues';
+import { lengthInDays } from './intervals';
+
+/** A possible number of payments. */
+export interface CountOption {
+  count: number;
+  source?: Span;
+  /** The opening payment comes on top of the counted ones. */
+  isOpeningExtra?: boolean;
+  /** How much the wording speaks for it. Below 0, only arithmetic can make it the count. */
+  weight: number;
+}
+
+const WEIGHTS = { stated: 4, more: 3.8, times: 2.5, length: 2, possible: 1, needsProof: -2 };
+const MOST_OPTIONS = 6;
+// Two payments that differ by less than this are the same payment, give or take the odd cents.
+const ODD_CENTS = 100;
+
+/** How many payments lead from the first date to the last. */
+export function countByDates({ rows, dates, intervals, checkoutRow }: Clues): number | undefined {
+  const first = checkoutRow?.date ?? rows.find(({ date }) => date.role === 'first')?.date;
+  const last = dates.find(({ role }) => role === 'last') ?? dates.find(({ role }) => role === 'deadline');
+  const interval = intervals[0]?.interval;
+  if (!first || !last || !interval) return undefined;
+  const steps = Math.round(daysBetween(first.day, last.day) / lengthInDays(interval));
+  return steps > 0 && steps < MAX_PAYMENTS && nthDate(first.day, interval, steps) === last.day
+    ? steps + 1
+    : undefined;
+}
+
+function byLength(text: string, source: IntervalMention, step: Interval): CountOption[] {
+  const length = source.interval;
+  if ('months' in length !== 'months' in step) return [];
+  const count = lengthInDays(length) / lengthInDays(step);
+  // Fortnightly over 6 weeks is 3 payments or 4.
+  const isAmbiguous =
+    'days' in step && step.days > 7 && !/fortn|quin/.test(text.slice(source.start, source.end));
+  return isAmbiguous
+    ? [count, count + 1].map((each) => ({ count: each, source, weight: WEIGHTS.needsProof }))
+    : [{ count, source, weight: WEIGHTS.length }];
+}
+
+function byDivision(clues: Clues): CountOption[] {
+  const [each] = amountsAs(clues, 'each');
+  const total = clues.bill.repayable ?? clues.bill.principal ?? clues.bill.balance;
+  if (!each || !total || countsAs(clues, 'all').length > 0) return [];
+  return [0, clues.opening?.cents ?? 0].map((paid) => ({
+    count: Math.round((total.cents - paid) / each.cents),
+    weight: WEIGHTS.needsProof - 1,
+  }));
+}
+
+/** The counts that the text states, or that its length, its dates or its total gives. */
+function wholeCounts(clues: Clues): CountOption[] {
+  const step = clues.intervals[0]?.interval ?? { months: 1 };
+  return [
+    ...countsAs(clues, 'all').map((source) => ({ count: source.count, source, weight: WEIGHTS.stated })),
+    ...countsAs(clues, 'times').map((source) => ({ count: source.count, source, weight: WEIGHTS.times })),
+    ...clues.planLengths.flatMap((source) => byLength(clues.text, source, step)),
+    { count: countByDates(clues) ?? 0, weight: WEIGHTS.possible },
+    ...byDivision(clues),
+  ]
+    .filter(({ count }) => Number.isInteger(count) && count > 1)
+    .slice(0, MOST_OPTIONS);
+}
+
+/** "$100 down and 6 payments of $50" is 7 payments; "4 payments, the first $32" is 4. */
+function seemsOpeningExtra({ opening, checkoutRow, rows, bill }: Clues, each?: AmountMention): boolean {
+  if (!opening || opening.cents === each?.cents) return false;
+  if (each && Math.abs(opening.cents - each.cents - bill.oneOffFeeCents) < ODD_CENTS) return false;
+  if (opening.role === 'deposit' || (!each && bill.balance && !bill.principal)) return true;
+  if (opening.role === 'first' || checkoutRow?.date.role === 'first') return false;
+  const startsLater =
+    checkoutRow && rows.some(({ date }) => date.role === 'first' && date.day > checkoutRow.date.day);
+  return Boolean(startsLater || each);
+}
+
+/** "3 more payments" come after those that are made, which is one unless the text says otherwise. */
+function countsWithMore(clues: Clues, each?: AmountMention): CountOption[] {
+  const { opening, checkoutRow, paidCount, rows, bill, text } = clues;
+  const paidByAmount =
+    each && !checkoutRow && bill.paidCents % each.cents === 0 ? bill.paidCents / each.cents : 0;
+  const paidByNumber = Math.max(0, ...rows.map(({ date }) => (date.isSettled ? (date.number ?? 1) : 0)));
+  const before = paidCount ?? (paidByAmount || paidByNumber || 1);
+  const hasBegun =
+    Boolean(opening ?? checkoutRow ?? paidCount) ||
+    rows.some(({ date }) => date.role === 'first' || date.isSettled);
+  return countsAs(clues, 'more')
+    .slice(0, MOST_OPTIONS)
+    .flatMap((source) => {
+      const mayBeAll = !hasBegun && !STILL_TO_COME.test(text.slice(source.start, source.end));
+      return [
+        {
+          count: source.count + before,
+          source,
+          isOpeningExtra: true,
+          weight: hasBegun ? WEIGHTS.more : WEIGHTS.needsProof + 1,
+        },
+        { count: source.count, source, weight: mayBeAll ? WEIGHTS.possible : WEIGHTS.needsProof },
+      ];
+    });
+}
+
+/** Every count that the text could mean. A deposit or a last payment may or may not be among the counted ones. */
+export function countOptions(clues: Clues, each?: AmountMention): CountOption[] {
+  const isExtra = seemsOpeningExtra(clues, each);
+  const options = wholeCounts(clues).flatMap((option) => {
+    if (!clues.opening) return [option];
+    return [
+      { ...option, weight: option.weight - (isExtra ? 1 : 0) },
+      { ...option, count: option.count + 1, isOpeningExtra: true, weight: option.weight - (isExtra ? 0 : 1) },
+    ];
+  });
+  options.push(...countsWithMore(clues, each));
+
+  const [last] = amountsAs(clues, 'last');
+  if (!last) return options;
+  const lean = ONE_MORE_PAYMENT.test(textBefore(clues.text, last.start, 50)) ? 0.5 : -1.5;
+  return options.flatMap((option) => [
+    option,
+    { ...option, count: option.count + 1, weight: option.weight + lean },
+  ]);
+}
