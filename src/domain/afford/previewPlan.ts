@@ -1,12 +1,13 @@
-import type { Change, Moment } from '../changes/change';
+import type { Moment } from '../changes/change';
 import { deleteDebt, type PlanDraft, sameTerms, saveDebt } from '../changes/debts';
 import { type RebuildLosses, rebuildLosses } from '../changes/rebuildSchedule';
 import { type Day, monthOf } from '../dates/day';
 import { instantOnDay } from '../dates/instant';
-import type { Installment, Ledger } from '../ledger/records';
+import { debtById } from '../debts/debtById';
+import type { Installment } from '../ledger/records';
 import { type MonthBook, openMonthBook } from '../months/monthBook';
 import { followsTerms, intervalOf } from '../schedules/buildSchedule';
-import { isArrears, scheduleOf } from '../schedules/installments';
+import { isArrears, paymentCount, scheduleOf } from '../schedules/installments';
 import { settle } from '../schedules/settle';
 import type { Proposal } from './proposal';
 
@@ -24,20 +25,24 @@ function previewMoment(today: Day): Moment {
   return { today, now: instantOnDay(today), newId: () => `preview-${count++}` };
 }
 
-const applied = (change: Change, ledger: Ledger, today: Day): Ledger =>
-  settle(change(ledger, previewMoment(today)), today);
-
 /** The months without one debt, so that editing it does not count it twice. */
-export const bookWithout = ({ ledger, today }: MonthBook, debtId: string): MonthBook =>
-  openMonthBook(applied(deleteDebt(debtId), ledger, today), today);
+export function bookWithout(book: MonthBook, debtId: string): MonthBook {
+  const { ledger, today } = book;
+  return debtById(ledger, debtId)
+    ? openMonthBook(deleteDebt(debtId)(ledger, previewMoment(today)), today)
+    : book;
+}
 
 /** Runs the real save on a ledger of this debt alone, so that what is shown and tested is what gets stored. */
 export function previewPlan({ ledger, today }: MonthBook, debtId: string, draft: PlanDraft): PlanPreview {
   const { terms } = draft;
-  const old = ledger.debts.find(({ id }) => id === debtId);
+  const old = debtById(ledger, debtId);
   const oldSchedule = scheduleOf(ledger, debtId);
   const save = saveDebt(debtId, { name: '', lender: null, notes: null, deferredRatePct: null, ...draft });
-  const saved = applied(save, { ...ledger, debts: old ? [old] : [], installments: oldSchedule }, today);
+  const saved = settle(
+    save({ ...ledger, debts: old ? [old] : [], installments: oldSchedule }, previewMoment(today)),
+    today,
+  );
   const schedule = scheduleOf(saved, debtId);
 
   const payments = schedule.filter((row) =>
@@ -54,10 +59,10 @@ export function previewPlan({ ledger, today }: MonthBook, debtId: string, draft:
       }
     : { payments };
 
-  const newCount = new Set(schedule.map(({ position }) => position)).size;
   return {
     schedule,
     proposal: payments.length > 0 ? proposal : null,
-    losses: old && !sameTerms(old, terms) ? rebuildLosses(old, oldSchedule, newCount) : null,
+    losses:
+      old && !sameTerms(old, terms) ? rebuildLosses(old, oldSchedule, paymentCount(saved, debtId)) : null,
   };
 }

@@ -20,7 +20,9 @@ export interface PlanDraft {
 
 export type DebtDraft = PlanDraft & DebtDetails & Pick<Debt, 'deferredRatePct'>;
 
-export const sameTerms = (a: Terms, b: Terms): boolean => TERM_FIELDS.every((field) => a[field] === b[field]);
+/** The kind is left out: kinds with different schedules differ in their other terms too. */
+export const sameTerms = (a: Terms, b: Terms): boolean =>
+  TERM_FIELDS.every((field) => field === 'kind' || a[field] === b[field]);
 
 export function newDebt(
   id: string,

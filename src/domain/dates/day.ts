@@ -42,6 +42,8 @@ export function dayInMonth(month: number, day: number): Day {
   return `${monthFromNumber(month)}-${twoDigits(day > 28 ? Math.min(day, monthLength(month)) : day)}`;
 }
 
+export const lastDayOf = (month: number): Day => dayInMonth(month, monthLength(month));
+
 export function dayFromNumber(day: number): Day {
   const month = monthOfDayNumber(day);
   return dayInMonth(month, day - monthStart(month) + 1);

@@ -22,19 +22,17 @@ export interface Deadline {
   balanceCents: number;
 }
 
-export function deadlineOf(ledger: Ledger, debt: Debt, today: Day): Deadline | null {
-  if (!debt.promoEndDate || debt.status !== 'active') return null;
-  const balanceCents = balanceOf(scheduleOf(ledger, debt.id));
+export function deadlineFor(debt: Debt, balanceCents: number, today: Day): Deadline | null {
+  if (!debt.promoEndDate || debt.status !== 'active' || balanceCents === 0) return null;
   const daysLeft = daysBetween(today, debt.promoEndDate);
-  return balanceCents > 0
-    ? { debt, date: debt.promoEndDate, daysLeft, urgency: urgencyAt(daysLeft), balanceCents }
-    : null;
+  return { debt, date: debt.promoEndDate, daysLeft, urgency: urgencyAt(daysLeft), balanceCents };
 }
 
 /** Most urgent first. */
 export const openDeadlines = (ledger: Ledger, today: Day): Deadline[] =>
   ledger.debts
-    .flatMap((debt) => deadlineOf(ledger, debt, today) ?? [])
+    .filter(({ kind }) => kind === 'deferred_interest')
+    .flatMap((debt) => deadlineFor(debt, balanceOf(scheduleOf(ledger, debt.id)), today) ?? [])
     .sort((a, b) => a.daysLeft - b.daysLeft);
 
 /** What clears the balance on the plan's remaining monthly dates. */

@@ -34,7 +34,10 @@ export interface DebtFields extends PlanFields, DetailFields {
   listed: { terms: Terms; payments: Payment[] } | null;
 }
 
-export const isEvenKind = (kind: DebtKind): boolean => kind === 'bnpl' || kind === 'payment_plan';
+/** These two differ only in where the Ledger lists them. */
+export const EVEN_KINDS: readonly PlanKind[] = ['bnpl', 'payment_plan'];
+
+export const isEvenKind = (kind: PlanKind): boolean => EVEN_KINDS.includes(kind);
 
 export const detailFields = (debt?: Debt): DetailFields => ({
   name: debt?.name ?? '',

@@ -52,11 +52,3 @@ export function readEvenPlan(fields: PlanFields, context: FormContext): Reading<
       : { days: read.count('every', intervalDaysRule, fields.unit === 'weeks' ? 7 : 1) };
   return read.finish({ amountCents, count, interval, firstDate: read.day('firstDate') });
 }
-
-/** A purchase to test: an even plan that starts today or later. */
-export function readPurchase(fields: PlanFields, context: FormContext): Reading<PlanFields, EvenPlan> {
-  const reading = readEvenPlan(fields, context);
-  return fields.firstDate < context.today
-    ? { value: null, errors: { firstDate: 'beforeToday', ...reading.errors } }
-    : reading;
-}

@@ -4,6 +4,7 @@ import { MAX_FACE_VALUE } from '../limits';
 export interface Currency {
   code: string;
   name: string;
+  countries: string[];
 }
 
 const decimalsByCode = new Map(iso4217.map(({ code, digits }) => [code, digits]));
@@ -13,7 +14,16 @@ const NOT_MONEY = /^(X(A[GU]|B[A-D]|DR|P[DT]|SU|TS|UA|XX)|BOV|CH[EW]|CLF|COU|MXV
 
 export const CURRENCIES: Currency[] = iso4217
   .filter(({ code }) => !NOT_MONEY.test(code))
-  .map(({ code, currency }) => ({ code, name: currency }));
+  .map(({ code, currency, countries }) => ({ code, name: currency, countries }));
+
+/** By code, name or country. An exact code, or with no search the current one, comes first. */
+export function findCurrencies(search: string, current: string): Currency[] {
+  const wanted = search.trim().toUpperCase();
+  const first = wanted || current;
+  return CURRENCIES.filter(({ code, name, countries }) =>
+    [code, name, ...countries].join().toUpperCase().includes(wanted),
+  ).sort((a, b) => +(b.code === first) - +(a.code === first));
+}
 
 export const isCurrency = (code: string): boolean => decimalsByCode.has(code) && !NOT_MONEY.test(code);
 

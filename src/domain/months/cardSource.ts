@@ -55,3 +55,13 @@ export function cardSource(ledger: Ledger, card: Debt, today: Day): MonthlySourc
       months[0] === undefined ? [] : itemsIn(months[0]).filter(({ state }) => state === 'overdue'),
   };
 }
+
+/** An overdue payment from further back, then last month's through the month after next. */
+export function nearbyCardPayments(ledger: Ledger, card: Debt, today: Day): DueItem[] {
+  const source = cardSource(ledger, card, today);
+  const lastMonth = monthNumber(today) - 1;
+  return [
+    ...source.overdue().filter(({ date }) => monthNumber(date) < lastMonth),
+    ...[0, 1, 2, 3].flatMap((ahead) => source.itemsIn(lastMonth + ahead)),
+  ];
+}

@@ -12,8 +12,9 @@ interface Dated {
 
 /** One dated amount, whatever it comes from. */
 export type DueItem = Dated &
+  /** `count` is the 4 of "2 of 4". */
   (
-    | { source: 'installment'; debt: Debt; installment: Installment }
+    | { source: 'installment'; debt: Debt; installment: Installment; count: number }
     /** With no statement, the payment is an estimate. */
     | { source: 'card'; debt: Debt; statement: CardStatement | null }
     | { source: 'recurring'; recurring: Recurring }

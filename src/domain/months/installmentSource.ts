@@ -1,14 +1,18 @@
 import { type Day, monthFromNumber, monthOf } from '../dates/day';
-import { groupedBy, remembered } from '../ledger/lists';
-import type { Debt, Installment, Ledger } from '../ledger/records';
+import { debtById } from '../debts/debtById';
+import { groupedBy } from '../ledger/lists';
+import type { Installment, Ledger } from '../ledger/records';
 import { sumCents } from '../money/sums';
-import { isArrears, isOpen } from '../schedules/installments';
+import { isArrears, isOpen, paymentCount } from '../schedules/installments';
 import type { DueItem, MonthlySource } from './dueItem';
 
-const debtsById = remembered((debts: Debt[]) => new Map(debts.map((debt) => [debt.id, debt])));
-
-export function installmentItem(debt: Debt, installment: Installment, today: Day): DueItem {
-  const { id, dueDate, amountCents, status } = installment;
+export function installmentItem(
+  ledger: Ledger,
+  installment: Installment,
+  today: Day,
+): Extract<DueItem, { source: 'installment' }> {
+  const { id, debtId, dueDate, amountCents, status } = installment;
+  const debt = debtById(ledger, debtId)!;
   return {
     source: 'installment',
     key: id,
@@ -19,6 +23,7 @@ export function installmentItem(debt: Debt, installment: Installment, today: Day
     countsToLimit: true,
     debt,
     installment,
+    count: paymentCount(ledger, debtId),
   };
 }
 
@@ -43,8 +48,7 @@ export function installmentSource(ledger: Ledger, today: Day): InstallmentSource
       arrears.push(...installments.filter((installment) => isArrears(installment, today)));
   });
 
-  const asItem = (installment: Installment): DueItem =>
-    installmentItem(debtsById(ledger.debts).get(installment.debtId)!, installment, today);
+  const asItem = (installment: Installment): DueItem => installmentItem(ledger, installment, today);
 
   return {
     centsIn: (month) => sumCents(dueIn(month)),

@@ -1,5 +1,5 @@
-import { type Day, plusDays } from '../dates/day';
-import { datesBetween, FREQUENCY_INTERVALS, type Series, seriesFrom } from '../dates/repeat';
+import { type Day, monthNumber, plusDays } from '../dates/day';
+import { datesBetween, FREQUENCY_INTERVALS, seriesFrom } from '../dates/repeat';
 import { remembered } from '../ledger/lists';
 import type { Ledger, Recurring } from '../ledger/records';
 import type { DueItem, MonthlySource } from './dueItem';
@@ -11,12 +11,9 @@ const paidKeys = remembered(
     new Set(marks.map(({ recurringId, dueDate }) => keyOf(recurringId, dueDate))),
 );
 
-export const recurringSeries = ({ nextDate, frequency }: Recurring): Series =>
-  seriesFrom(nextDate, FREQUENCY_INTERVALS[frequency]);
-
 export function recurringSource(ledger: Ledger, recurring: Recurring, today: Day): MonthlySource {
   const { id, type, name, amountCents, countsToLimit, nextDate } = recurring;
-  const series = recurringSeries(recurring);
+  const series = seriesFrom(nextDate, FREQUENCY_INTERVALS[recurring.frequency]);
 
   function itemOn(date: Day): DueItem {
     const key = keyOf(id, date);
@@ -36,4 +33,14 @@ export function recurringSource(ledger: Ledger, recurring: Recurring, today: Day
             .map(itemOn)
             .filter(({ state }) => state === 'overdue'),
   };
+}
+
+/** The oldest overdue date or, with none, the next one still to pay. */
+export function nextUnpaid(ledger: Ledger, recurring: Recurring, today: Day): DueItem {
+  const source = recurringSource(ledger, recurring, today);
+  let [next] = source.overdue();
+  for (let month = Math.max(monthNumber(today), monthNumber(recurring.nextDate)); !next; month++) {
+    next = source.itemsIn(month).find(({ state }) => state !== 'paid');
+  }
+  return next;
 }

@@ -44,6 +44,10 @@ export const installmentsByDebt = remembered((installments: Installment[]) =>
 export const scheduleOf = (ledger: Ledger, debtId: string): Installment[] =>
   inDateOrder(installmentsByDebt(ledger.installments).get(debtId) ?? []);
 
+export const lastPosition = remembered((installments: Installment[]) =>
+  installments.reduce((last, { position }) => Math.max(last, position), 0),
+);
+
 /** The 4 of "2 of 4". */
-export const lastPosition = (installments: Installment[]): number =>
-  installments.reduce((last, { position }) => Math.max(last, position), 0);
+export const paymentCount = (ledger: Ledger, debtId: string): number =>
+  lastPosition(installmentsByDebt(ledger.installments).get(debtId) ?? []);
