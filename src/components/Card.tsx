@@ -1,0 +1,66 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import { BORDER, GAP } from '../theme/metrics';
+import { paletteStyles, usePalette } from '../theme/usePalette';
+import { Words } from './Words';
+
+interface Props {
+  title?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const FADE_IN: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0.3 }, to: { opacity: 1 } },
+  animationDuration: 200,
+};
+
+export const useCardStyles = paletteStyles(({ card, border, glow }) => ({
+  card: {
+    backgroundColor: card,
+    borderColor: border,
+    borderWidth: BORDER,
+    borderRadius: 20,
+    padding: 14,
+    gap: GAP,
+  },
+  answer: { borderRadius: 28, padding: 16, overflow: 'hidden' },
+  glow: {
+    position: 'absolute',
+    top: -50,
+    right: -40,
+    width: 160,
+    height: 160,
+    borderRadius: 80,
+    backgroundColor: glow,
+  },
+}));
+
+export function Card({ title, style, children }: Props): ReactElement {
+  const styles = useCardStyles();
+  return (
+    <Animated.View style={[styles.card, style, !useReducedMotion() && FADE_IN]}>
+      {title ? <Words variant="heading">{title}</Words> : null}
+      {children}
+    </Animated.View>
+  );
+}
+
+/** A screen's one large gradient card, which holds its answer. */
+export function AnswerCard({ children }: { children: ReactNode }): ReactElement {
+  const styles = useCardStyles();
+  return (
+    <Card style={styles.answer}>
+      <LinearGradient
+        colors={usePalette().answer}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.glow} />
+      {children}
+    </Card>
+  );
+}

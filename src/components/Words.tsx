@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { typeScale } from '../theme/metrics';
+import type { Tone } from '../theme/palettes';
+import { paletteStyles } from '../theme/usePalette';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+}
+
+const HEADINGS = new Set(['display', 'title', 'heading']);
+
+const useTones = paletteStyles(({ text, muted, inverse, over, fits, caution }) => ({
+  text: { color: text },
+  muted: { color: muted },
+  inverse: { color: inverse },
+  over: { color: over },
+  fits: { color: fits },
+  caution: { color: caution },
+}));
+
+/** All text in the app. */
+export function Words({ variant = 'body', tone = 'text', style, ...props }: Props): ReactElement {
+  const tones = useTones();
+  const role = HEADINGS.has(variant) ? 'heading' : undefined;
+  return <Text role={role} style={[typeScale[variant], tones[tone], style]} {...props} />;
+}

@@ -1,0 +1,18 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { answerAfford } from '../../domain/afford/checkAfford';
+import type { Proposal } from '../../domain/afford/proposal';
+import type { MonthBook } from '../../domain/months/monthBook';
+import { VerdictCard } from './VerdictCard';
+
+interface Props {
+  book: MonthBook;
+  proposal: Proposal;
+  hasStarted?: boolean;
+  children?: ReactNode;
+}
+
+/** The verdict alone, for a plan that is being entered or imported. */
+export function PlanVerdict({ book, proposal, hasStarted, children }: Props): ReactElement {
+  const answer = useMemo(() => answerAfford(book, proposal), [book, proposal]);
+  return <VerdictCard {...{ book, proposal, answer, hasStarted }}>{children}</VerdictCard>;
+}

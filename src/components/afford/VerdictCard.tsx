@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type AffordAnswer, totalOf } from '../../domain/afford/checkAfford';
+import { cautionsFor, tightestMonth } from '../../domain/afford/explain';
+import type { Proposal } from '../../domain/afford/proposal';
+import type { MonthBook } from '../../domain/months/monthBook';
+import { useFormats } from '../../hooks/useFormats';
+import { t } from '../../locales';
+import { layout } from '../../theme/metrics';
+import { PillButton } from '../buttons/PillButton';
+import { AnswerCard } from '../Card';
+import { Icon } from '../Icon';
+import { NoteLine } from '../messages/NoteLine';
+import { Words } from '../Words';
+import { cautionLines, overLines, planSentence } from './verdictText';
+
+interface Props {
+  book: MonthBook;
+  proposal: Proposal;
+  answer: AffordAnswer;
+  /** A plan that is already running cannot start later. */
+  hasStarted?: boolean;
+  /** Goes between the verdict and its cautions. */
+  children?: ReactNode;
+}
+
+/** The answer to "Can I afford this?", the same on Afford, in the Debt form and on an import. */
+export function VerdictCard({ book, proposal, answer, hasStarted, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { money, month, day } = formats;
+  const { verdict, earliestStart } = answer;
+  const limitCents = book.ledger.settings.monthlyLimitCents ?? 0;
+  const tightest = tightestMonth(answer);
+  const fullest = tightest && {
+    month: month(tightest.month),
+    total: money(totalOf(tightest)),
+    left: money(limitCents - totalOf(tightest)),
+  };
+
+  const outcome = hasStarted && (verdict === 'later' || verdict === 'never') ? 'over' : verdict;
+  const headline = t(`afford.headline.${outcome}`, { date: earliestStart && day(earliestStart) });
+  const reason = fullest && outcome !== 'later' ? t(`afford.reason.${outcome}`, fullest) : '';
+
+  return (
+    <AnswerCard>
+      <View role="status" aria-live="polite" style={styles.answer}>
+        {overLines(answer, limitCents, formats).map((line) => (
+          <NoteLine key={line} icon="alert-circle" tone="over" text={line} />
+        ))}
+        <View style={layout.row}>
+          {verdict === 'fits' && <Icon name="check-circle" size={28} tone="fits" />}
+          <Words variant="display" tone={verdict === 'fits' ? 'fits' : 'text'} style={layout.fill}>
+            {headline}
+          </Words>
+        </View>
+        <Words>{`${planSentence(proposal, answer.payments, formats)} ${reason}`.trim()}</Words>
+      </View>
+      {verdict === 'no_limit' && (
+        <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />
+      )}
+      {children}
+      {cautionLines(cautionsFor(book, answer), formats).map((line) => (
+        <NoteLine key={line.icon} {...line} />
+      ))}
+    </AnswerCard>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { gap: 4 } });

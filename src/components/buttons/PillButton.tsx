@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import type { PressableProps } from 'react-native';
+import { BORDER, layout, TOUCH_TARGET } from '../../theme/metrics';
+import { paletteStyles } from '../../theme/usePalette';
+import { Icon, type IconName } from '../Icon';
+import { Words } from '../Words';
+import { Touchable } from './Touchable';
+
+interface Props extends Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled'
+> {
+  label: string;
+  look?: 'main' | 'plain' | 'danger';
+  isCompact?: boolean;
+  /** Shares a row's spare width with its neighbours. */
+  grows?: boolean;
+  icon?: IconName;
+  onPress(): void;
+}
+
+const TONES = { main: 'inverse', plain: 'text', danger: 'over' } as const;
+
+const useStyles = paletteStyles(({ text, card, border, over }) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 48,
+    maxWidth: '100%',
+    paddingHorizontal: 18,
+    paddingVertical: 6,
+    borderRadius: 24,
+    borderWidth: BORDER,
+  },
+  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
+  grows: { flexGrow: 1 },
+  main: { backgroundColor: text, borderColor: text },
+  plain: { backgroundColor: card, borderColor: border },
+  danger: { backgroundColor: card, borderColor: over },
+}));
+
+export function PillButton({
+  label,
+  look = 'main',
+  isCompact,
+  grows,
+  icon,
+  onPress,
+  ...props
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.pill, styles[look], isCompact && styles.compact, grows && styles.grows]}
+      {...props}
+    >
+      <Words
+        variant={isCompact ? 'smallStrong' : 'strong'}
+        tone={TONES[look]}
+        style={[layout.centred, layout.shrink]}
+      >
+        {label}
+      </Words>
+      {icon && <Icon name={icon} size={16} tone={TONES[look]} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type AffordMonth, totalOf } from '../../domain/afford/checkAfford';
+import type { Month } from '../../domain/dates/day';
+import { useFormats } from '../../hooks/useFormats';
+import { t } from '../../locales';
+import { layout, TOUCH_TARGET } from '../../theme/metrics';
+import { usePalette } from '../../theme/usePalette';
+import { Words } from '../Words';
+import { MonthBar } from './MonthBar';
+import { Swatch } from './Swatch';
+
+interface Props {
+  months: AffordMonth[];
+  limitCents: number | null;
+  /** Brought into view whenever it changes. */
+  focusMonth: Month | undefined;
+  selectedMonth: Month | undefined;
+  onSelect(month: Month): void;
+}
+
+const MONTHS_DRAWN_AT_FIRST = 12;
+
+export function MonthChart({ months, limitCents, focusMonth, selectedMonth, onSelect }: Props): ReactElement {
+  const palette = usePalette();
+  const { money } = useFormats();
+  const width = Math.round(TOUCH_TARGET * Math.max(1, useWindowDimensions().fontScale * 0.8));
+  const list = useRef<FlatList<AffordMonth>>(null);
+  const topCents = months.reduce((top, month) => Math.max(top, totalOf(month)), limitCents ?? 1);
+
+  // Two months before it stay in view, for comparison.
+  const offset = Math.max(0, months.findIndex(({ month }) => month === focusMonth) - 2) * width;
+  useEffect(() => list.current?.scrollToOffset({ offset, animated: false }), [offset]);
+
+  return (
+    <View style={styles.chart}>
+      {limitCents !== null && (
+        <Words variant="small" style={styles.limit}>
+          {t('afford.chart.limit', { amount: money(limitCents) })}
+        </Words>
+      )}
+      <FlatList
+        ref={list}
+        horizontal
+        data={months}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={MONTHS_DRAWN_AT_FIRST}
+        windowSize={7}
+        keyExtractor={({ month }) => month}
+        getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
+        renderItem={({ item, index }) => (
+          <MonthBar
+            {...item}
+            {...{ limitCents, topCents, width, onSelect }}
+            showsYear={index === 0 || item.month.endsWith('-01')}
+            isSelected={item.month === selectedMonth}
+          />
+        )}
+      />
+      <View style={layout.wrap}>
+        <Swatch colour={palette.chart} label={t('afford.chart.existing')} />
+        <Swatch colour={palette.text} label={t('afford.thisPurchase')} />
+        <Swatch colour={palette.over} label={t('afford.chart.over')} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { gap: 2 }, limit: { alignSelf: 'flex-end' } });

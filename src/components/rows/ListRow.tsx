@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../theme/metrics';
+import { paletteStyles } from '../../theme/usePalette';
+import { Touchable } from '../buttons/Touchable';
+import { Icon, type IconName } from '../Icon';
+import { Words } from '../Words';
+import { Chip, type ChipProps } from './Chip';
+
+export interface ListRowProps {
+  icon?: IconName;
+  title: string;
+  detail?: string;
+  chips?: ChipProps[];
+  amount?: string;
+  /** A control of its own at the row's end. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+const useStyles = paletteStyles(({ field }) => ({
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 46 },
+  icon: {
+    width: 40,
+    height: 40,
+    borderRadius: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: field,
+  },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+}));
+
+/** A round icon, a name over its detail and chips, and a bold amount. Screen readers read it as one. */
+export function ListRow({
+  icon,
+  title,
+  detail,
+  chips = [],
+  amount,
+  action,
+  onPress,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} />
+        </View>
+      )}
+      <View style={layout.fill}>
+        <View style={layout.spread}>
+          <Words style={layout.shrink}>{title}</Words>
+          {amount ? <Words variant="strong">{amount}</Words> : null}
+        </View>
+        <View style={styles.details}>
+          {detail ? (
+            <Words variant="small" tone="muted" style={layout.shrink}>
+              {detail}
+            </Words>
+          ) : null}
+          {chips.map((chip) => (
+            <Chip key={chip.text} {...chip} />
+          ))}
+        </View>
+      </View>
+    </>
+  );
+  const label = [title, amount, detail, ...chips.map(({ text }) => text)].filter(Boolean).join(', ');
+  return (
+    <View style={layout.row}>
+      {onPress ? (
+        <Touchable aria-label={label} onPress={() => onPress()} style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible role="group" aria-label={label} style={styles.main}>
+          {content}
+        </View>
+      )}
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Day } from '../../domain/dates/day';
+import type { Installment } from '../../domain/ledger/records';
+import type { DueItem } from '../../domain/months/dueItem';
+import { t } from '../../locales';
+import type { IconName } from '../Icon';
+import type { ChipProps } from './Chip';
+import { KIND_ICONS, OVERDUE_CHIP } from './looks';
+
+export function iconOf(item: DueItem): IconName {
+  if (item.source === 'goal') return KIND_ICONS.goal;
+  return KIND_ICONS[item.source === 'recurring' ? item.recurring.type : item.debt.kind];
+}
+
+/** "2 of 4", or what kind of thing it is. */
+export function captionOf(item: DueItem): string {
+  if (item.source === 'installment' && item.count > 1) {
+    return t('common.position', { position: item.installment.position, total: item.count });
+  }
+  if (item.source === 'goal') return t('debts.kinds.goal.name');
+  return t(`debts.kinds.${item.source === 'recurring' ? item.recurring.type : item.debt.kind}.name`);
+}
+
+const paidChip = (isAuto: boolean): ChipProps => ({
+  text: t(isAuto ? 'common.autoPaid' : 'common.paid'),
+  tone: 'fits',
+  icon: 'check',
+});
+
+function openChips(date: Day, today: Day): ChipProps[] {
+  return date === today ? [{ text: t('common.dueToday'), tone: 'caution' }] : [];
+}
+
+export function installmentChips({ status, paidBy, dueDate }: Installment, today: Day): ChipProps[] {
+  if (status === 'paid') return [paidChip(paidBy === 'auto')];
+  if (status === 'skipped') return [{ text: t('common.skipped') }];
+  return status === 'overdue' ? [OVERDUE_CHIP] : openChips(dueDate, today);
+}
+
+export function chipsOf(item: DueItem, today: Day): ChipProps[] {
+  if (item.source === 'installment') return installmentChips(item.installment, today);
+  if (item.source === 'card' && !item.statement) return [{ text: t('common.estimated'), tone: 'caution' }];
+  const outside = item.countsToLimit ? [] : [{ text: t('common.outsideLimit') }];
+  if (item.source === 'goal') return outside;
+  if (item.state === 'open') return [...openChips(item.date, today), ...outside];
+  return [item.state === 'paid' ? paidChip(false) : OVERDUE_CHIP, ...outside];
+}

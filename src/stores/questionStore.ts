@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+export interface Question<Answer extends string = string> {
+  title: string;
+  message: string;
+  choices: { answer: Answer; label: string; isDestructive?: boolean }[];
+  cancelLabel?: string;
+}
+
+interface OpenQuestion extends Question {
+  reply(answer: string | null): void;
+}
+
+export const useQuestionStore = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
+
+/** Shows a dialog. Null means that it was cancelled. */
+export function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
+  useQuestionStore.getState().question?.reply(null);
+  return new Promise((resolve) => {
+    const reply = (answer: string | null): void => {
+      useQuestionStore.setState({ question: null });
+      resolve(answer as Answer | null);
+    };
+    useQuestionStore.setState({ question: { ...question, reply } });
+  });
+}
+
+export interface YesOrNo extends Omit<Question, 'choices'> {
+  label: string;
+  isDestructive?: boolean;
+}
+
+export const confirm = async ({ label, isDestructive, ...question }: YesOrNo): Promise<boolean> =>
+  (await ask({ ...question, choices: [{ answer: 'yes', label, isDestructive }] })) !== null;
