@@ -1,0 +1,73 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo } from 'react';
+import { Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { enableScreens } from 'react-native-screens';
+import { t } from '../locales';
+import { CardFormScreen } from '../screens/cards/CardFormScreen';
+import { ConfirmBalanceScreen } from '../screens/cards/ConfirmBalanceScreen';
+import { ChangePaymentScreen } from '../screens/corrections/ChangePaymentScreen';
+import { RecordAmountScreen } from '../screens/corrections/RecordAmountScreen';
+import { DebtDetailScreen } from '../screens/debtDetail/DebtDetailScreen';
+import { DebtFormScreen } from '../screens/debtForm/DebtFormScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { PasteScreen } from '../screens/import/PasteScreen';
+import { KindPickerScreen } from '../screens/ledger/KindPickerScreen';
+import { CurrencyScreen } from '../screens/money/CurrencyScreen';
+import { LimitScreen } from '../screens/money/LimitScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaydayFormScreen } from '../screens/paydays/PaydayFormScreen';
+import { PaydaysScreen } from '../screens/paydays/PaydaysScreen';
+import { GoalFormScreen } from '../screens/recurring/GoalFormScreen';
+import { RecurringFormScreen } from '../screens/recurring/RecurringFormScreen';
+import { useLedgerStore } from '../stores/ledgerStore';
+import { usePalette } from '../theme/usePalette';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+// Off by default in a browser, where tabs out of sight would stay reachable by keyboard.
+if (Platform.OS === 'web') enableScreens();
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const DOCUMENT_TITLE = { formatter: () => t('common.appName') };
+
+export function RootNavigator(): ReactElement {
+  const isOnboarded = useLedgerStore(({ book }) => book.ledger.settings.onboarded);
+  const [background] = usePalette().backdrop;
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      {/* Sheets open inside the navigation container, so that their rows can navigate. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {isOnboarded ? (
+            <>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen name="KindPicker" component={KindPickerScreen} />
+              <Stack.Screen name="DebtForm" component={DebtFormScreen} />
+              <Stack.Screen name="DebtDetail" component={DebtDetailScreen} />
+              <Stack.Screen name="CardForm" component={CardFormScreen} />
+              <Stack.Screen name="ConfirmBalance" component={ConfirmBalanceScreen} />
+              <Stack.Screen name="ChangePayment" component={ChangePaymentScreen} />
+              <Stack.Screen name="RecordAmount" component={RecordAmountScreen} />
+              <Stack.Screen name="RecurringForm" component={RecurringFormScreen} />
+              <Stack.Screen name="GoalForm" component={GoalFormScreen} />
+              <Stack.Screen name="Paydays" component={PaydaysScreen} />
+              <Stack.Screen name="PaydayForm" component={PaydayFormScreen} />
+              <Stack.Screen name="Paste" component={PasteScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="Limit" component={LimitScreen} />
+            </>
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+          <Stack.Screen name="Currency" component={CurrencyScreen} navigationKey={String(isOnboarded)} />
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue } from 'react';
+import { VerdictCard } from '../../components/afford/VerdictCard';
+import { IconButton } from '../../components/buttons/IconButton';
+import { PillButton } from '../../components/buttons/PillButton';
+import { AnswerCard } from '../../components/Card';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Words } from '../../components/Words';
+import { t } from '../../locales';
+import { clearPurchase } from '../../stores/affordStore';
+import { MonthsCard } from './components/MonthsCard';
+import { PurchaseInputs } from './components/PurchaseInputs';
+import { WaysToFit } from './components/WaysToFit';
+import { usePurchase } from './hooks/usePurchase';
+
+export function AffordScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { form, checked } = usePurchase();
+  const { book, proposal, answer } = checked;
+  const { fields } = form;
+  // The verdict answers each keystroke; the chart follows.
+  const charted = useDeferredValue(checked);
+  const hasLimit = book.ledger.settings.monthlyLimitCents !== null;
+
+  return (
+    <ScreenFrame
+      title={t('afford.title')}
+      action={
+        fields.amount !== '' && <IconButton icon="eraser" label={t('afford.clear')} onPress={clearPurchase} />
+      }
+    >
+      <PurchaseInputs form={form} isListed={proposal !== null && 'payments' in proposal} />
+      {proposal ? (
+        <VerdictCard book={book} proposal={proposal} answer={answer}>
+          <WaysToFit form={form} answer={answer} />
+        </VerdictCard>
+      ) : (
+        <AnswerCard>
+          <Words>{t(fields.amount === '' ? 'afford.enterPrice' : 'afford.completeFields')}</Words>
+          {!hasLimit && (
+            <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />
+          )}
+        </AnswerCard>
+      )}
+      <MonthsCard checked={charted} />
+      {proposal && (
+        <PillButton
+          label={t('afford.saveAsDebt')}
+          onPress={() => navigation.navigate('DebtForm', { kind: fields.kind, fields, isFromAfford: true })}
+        />
+      )}
+      <PillButton label={t('reading.paste')} look="plain" onPress={() => navigation.navigate('Paste')} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { Card } from '../../../components/Card';
+import { DateField } from '../../../components/forms/DateField';
+import { CountAndInterval, PriceField } from '../../../components/forms/PlanInputs';
+import { NoteLine } from '../../../components/messages/NoteLine';
+import { PRESET_NAMES, presetOf, withFirstDate, withPreset } from '../../../domain/forms/affordForm';
+import type { DebtFields } from '../../../domain/forms/debtForm';
+import type { FieldSet } from '../../../hooks/useForm';
+import { useFormats } from '../../../hooks/useFormats';
+import { t } from '../../../locales';
+import { layout } from '../../../theme/metrics';
+
+interface Props {
+  form: FieldSet<DebtFields>;
+  /** The plan is tested as its list of payments, not as an even split. */
+  isListed: boolean;
+}
+
+export function PurchaseInputs({ form, isListed }: Props): ReactElement {
+  const formats = useFormats();
+  const { fields } = form;
+  const [wantsCustom, setWantsCustom] = useState(false);
+  const isZeroPercent = fields.kind === 'deferred_interest';
+  const isUneven = isListed || isZeroPercent;
+  const preset = isUneven ? undefined : presetOf(fields, formats.today);
+  const isCustom = !preset && !isUneven;
+  const isEditing =
+    !isZeroPercent && (wantsCustom || !!form.field('count').error || !!form.field('every').error);
+  const customLabel = t(fields.every === '1' ? `afford.custom.${fields.unit}` : 'afford.custom.other', {
+    payments: fields.count,
+    every: fields.every,
+    unit: fields.unit,
+  });
+
+  return (
+    <Card>
+      <View style={layout.fields}>
+        <PriceField form={form} />
+        <DateField
+          label={t('afford.firstPayment')}
+          basis={130}
+          earliest={formats.today}
+          {...form.field('firstDate')}
+          onChange={(day) => form.set(withFirstDate(fields, day, formats))}
+        />
+      </View>
+      <View style={layout.wrap}>
+        {PRESET_NAMES.map((name) => (
+          <PillButton
+            key={name}
+            role="radio"
+            aria-checked={name === preset}
+            label={t(`afford.presets.${name}`)}
+            look={name === preset ? 'main' : 'plain'}
+            isCompact
+            grows
+            onPress={() => form.set(withPreset(fields, name, formats.today))}
+          />
+        ))}
+        {!isZeroPercent && (
+          <PillButton
+            aria-expanded={isEditing}
+            label={isCustom ? customLabel : t('afford.presets.other')}
+            icon="pencil"
+            look={isCustom ? 'main' : 'plain'}
+            isCompact
+            grows
+            onPress={() => setWantsCustom(!isEditing)}
+          />
+        )}
+      </View>
+      {isEditing && <CountAndInterval form={form} />}
+      {isUneven && (
+        <NoteLine
+          icon="format-list-numbered"
+          tone="muted"
+          text={t(isZeroPercent ? 'afford.zeroPercentNote' : 'afford.listedNote')}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { type AffordAnswer, answerAfford } from '../../../domain/afford/checkAfford';
+import type { Proposal } from '../../../domain/afford/proposal';
+import { readProposal } from '../../../domain/forms/affordForm';
+import type { DebtFields } from '../../../domain/forms/debtForm';
+import type { MonthBook } from '../../../domain/months/monthBook';
+import { useBook } from '../../../hooks/useBook';
+import { fieldSet, type FieldSet } from '../../../hooks/useForm';
+import { useFormats } from '../../../hooks/useFormats';
+import { setPurchase, useAffordStore } from '../../../stores/affordStore';
+
+export interface Checked {
+  book: MonthBook;
+  /** Null until the fields give a plan; the answer then holds only what is already due. */
+  proposal: Proposal | null;
+  answer: AffordAnswer;
+}
+
+const NO_PURCHASE: Proposal = { payments: [] };
+
+export function usePurchase(): { form: FieldSet<DebtFields>; checked: Checked } {
+  const book = useBook();
+  const formats = useFormats();
+  const { today } = book;
+  const { fields: typed, startsToday } = useAffordStore();
+  const fields = useMemo(
+    () => (startsToday ? { ...typed, firstDate: today } : typed),
+    [typed, startsToday, today],
+  );
+  const { value: proposal, errors } = useMemo(() => readProposal(fields, formats), [fields, formats]);
+  const checked = useMemo(
+    () => ({ book, proposal, answer: answerAfford(book, proposal ?? NO_PURCHASE) }),
+    [book, proposal],
+  );
+  return {
+    form: fieldSet(fields, (values) => setPurchase({ ...fields, ...values }, today), errors, formats),
+    checked,
+  };
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../components/buttons/IconButton';
+import { AnswerCard, Card } from '../../components/Card';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Words } from '../../components/Words';
+import { FIRST_WEEKDAY } from '../../device/region';
+import { type Day, lastDayOf, monthNumber } from '../../domain/dates/day';
+import { calendarWeeks, MARKERS } from '../../domain/months/calendar';
+import { standingThrough } from '../../domain/months/standing';
+import { useBook } from '../../hooks/useBook';
+import { t } from '../../locales';
+import { formatDay } from '../../locales/formats';
+import { GUTTER, layout, TOUCH_TARGET } from '../../theme/metrics';
+import { DaySheet } from './components/DaySheet';
+import { MarkerShape } from './components/MarkerShape';
+import { MonthGrid } from './components/MonthGrid';
+import { StandingFacts } from './components/StandingFacts';
+
+const ROOMY_WIDTH = 7 * TOUCH_TARGET + 2 * GUTTER + 12;
+
+export function CalendarScreen(): ReactElement {
+  const book = useBook();
+  const [monthsAhead, setMonthsAhead] = useState(0);
+  const [openDay, setOpenDay] = useState<Day>();
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const month = monthNumber(book.today) + monthsAhead;
+
+  const arrows = (
+    <>
+      {monthsAhead !== 0 && (
+        <IconButton icon="calendar-today" label={t('daily.thisMonth')} onPress={() => setMonthsAhead(0)} />
+      )}
+      <IconButton
+        icon="chevron-left"
+        label={t('daily.previousMonth')}
+        onPress={() => setMonthsAhead(monthsAhead - 1)}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={t('daily.nextMonth')}
+        onPress={() => setMonthsAhead(monthsAhead + 1)}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame title={formatDay(lastDayOf(month), 'MMMM yyyy')} action={arrows}>
+      <Card style={[styles.grid, isNarrow && styles.edgeToEdge]}>
+        <MonthGrid weeks={calendarWeeks(book, month, FIRST_WEEKDAY)} onOpen={setOpenDay} />
+        <View style={[layout.wrap, styles.key]}>
+          {MARKERS.map((marker) => (
+            <View key={marker} style={styles.keyEntry}>
+              <MarkerShape marker={marker} />
+              <Words variant="small" tone="muted">
+                {t(`daily.markers.${marker}`)}
+              </Words>
+            </View>
+          ))}
+        </View>
+      </Card>
+      <AnswerCard>
+        <Words variant="label" tone="muted">
+          {t('daily.wholeMonth')}
+        </Words>
+        <StandingFacts {...standingThrough(book, lastDayOf(month))} />
+      </AnswerCard>
+      {openDay && <DaySheet book={book} day={openDay} onClose={() => setOpenDay(undefined)} />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: 4 },
+  // Seven days of 44 points each need nearly all of a 320-point screen.
+  edgeToEdge: { marginHorizontal: -8, paddingHorizontal: 1 },
+  key: { paddingHorizontal: 10, rowGap: 2, columnGap: 12 },
+  keyEntry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

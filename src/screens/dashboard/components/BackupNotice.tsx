@@ -1,0 +1,3 @@
+export function BackupNotice(): null {
+  return null;
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DateField } from '../../../components/forms/DateField';
+import { CountAndInterval, PriceField } from '../../../components/forms/PlanInputs';
+import { AmountField, TextField } from '../../../components/forms/TextField';
+import { type DebtFields, isEvenKind } from '../../../domain/forms/debtForm';
+import type { FieldSet } from '../../../hooks/useForm';
+import { t } from '../../../locales';
+import { layout } from '../../../theme/metrics';
+
+/** The fields that differ by kind of debt. */
+export function TermInputs({ form }: { form: FieldSet<DebtFields> }): ReactElement {
+  const { kind } = form.fields;
+  return (
+    <>
+      <View style={layout.fields}>
+        {isEvenKind(kind) ? (
+          <PriceField form={form} />
+        ) : (
+          <AmountField label={t('afford.amountIs.total')} basis={170} {...form.field('amount')} />
+        )}
+        <DateField
+          label={t(kind === 'one_time_bill' ? 'debts.form.dueDate' : 'afford.firstPayment')}
+          basis={130}
+          {...form.field('firstDate')}
+        />
+      </View>
+      {isEvenKind(kind) && <CountAndInterval form={form} />}
+      {kind === 'deferred_interest' && (
+        <View style={layout.fields}>
+          <DateField label={t('debts.form.deadline')} basis={170} {...form.field('promoEndDate')} />
+          <TextField
+            label={t('debts.form.rate')}
+            hint={t('debts.form.rateHint')}
+            basis={130}
+            inputMode="decimal"
+            {...form.field('rate')}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { Card } from '../../components/Card';
+import { TextField } from '../../components/forms/TextField';
+import { FirstFew } from '../../components/rows/FirstFew';
+import { ListRow } from '../../components/rows/ListRow';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Words } from '../../components/Words';
+import { changeCurrency, wouldRound } from '../../domain/changes/settings';
+import { findCurrencies } from '../../domain/money/currencies';
+import { useBook } from '../../hooks/useBook';
+import { t } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { applyChange } from '../../stores/ledgerStore';
+import { ask, confirm } from '../../stores/questionStore';
+
+export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactElement {
+  const { ledger } = useBook();
+  const { currency: from, onboarded } = ledger.settings;
+  const [search, setSearch] = useState('');
+  const matches = findCurrencies(search, from);
+
+  async function choose(to: string): Promise<void> {
+    if (wouldRound(ledger, to)) {
+      await ask({ ...t('common.currency.wouldRound', { to, returnObjects: true }), choices: [] });
+      return;
+    }
+    const isWanted =
+      to === from ||
+      !onboarded ||
+      (await confirm(t('common.currency.question', { from, to, returnObjects: true })));
+    if (isWanted && (to === from || (await applyChange(changeCurrency(to)))) && navigation.isFocused())
+      navigation.goBack();
+  }
+
+  return (
+    <ScreenFrame title={t('common.currency.label')} onBack={navigation.goBack}>
+      <Card>
+        <TextField
+          label={t('common.currency.search')}
+          autoCorrect={false}
+          value={search}
+          onChange={setSearch}
+        />
+        {matches.length === 0 && <Words tone="muted">{t('common.currency.noMatch')}</Words>}
+        <FirstFew items={matches} atFirst={12}>
+          {({ code, name }) => (
+            <ListRow
+              key={code}
+              title={name}
+              amount={code}
+              chips={code === from ? [{ text: t('common.currency.current'), tone: 'fits' }] : []}
+              onPress={() => void choose(code)}
+            />
+          )}
+        </FirstFew>
+      </Card>
+    </ScreenFrame>
+  );
+}

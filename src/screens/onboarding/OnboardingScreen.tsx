@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { PillButton } from '../../components/buttons/PillButton';
+import { AnswerCard, Card } from '../../components/Card';
+import { AmountField } from '../../components/forms/TextField';
+import { ListRow } from '../../components/rows/ListRow';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Words } from '../../components/Words';
+import { updateSettings } from '../../domain/changes/settings';
+import { readLimitForm } from '../../domain/forms/amountForms';
+import { useForm } from '../../hooks/useForm';
+import { useFormats } from '../../hooks/useFormats';
+import { t } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { applyChange } from '../../stores/ledgerStore';
+
+// Once onboarded, the navigator swaps this screen for the tabs.
+const stay = (): void => undefined;
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
+  const { currency } = useFormats();
+  const form = useForm(() => ({ amount: '' }), readLimitForm);
+  const start = (): Promise<void> =>
+    form.submit((limit) => applyChange(updateSettings({ ...limit, onboarded: true })), stay);
+  return (
+    <ScreenFrame
+      title={t('common.appName')}
+      footer={<PillButton label={t('settings.onboarding.start')} onPress={() => void start()} />}
+    >
+      <AnswerCard>
+        <Words variant="display">{t('settings.onboarding.headline')}</Words>
+        <Words>{t('settings.onboarding.privacy')}</Words>
+        <Words tone="muted">{t('settings.onboarding.empty')}</Words>
+      </AnswerCard>
+      <Card>
+        <AmountField
+          label={t('common.limit.label')}
+          hint={t('common.limit.hint')}
+          {...form.field('amount')}
+        />
+        <ListRow
+          icon="cash-multiple"
+          title={t('common.currency.label')}
+          amount={currency}
+          detail={t('settings.onboarding.tapToChange')}
+          onPress={() => navigation.navigate('Currency')}
+        />
+      </Card>
+    </ScreenFrame>
+  );
+}
