@@ -1,1 +1,25 @@
-export {};
+// What a phone provides, for every test of the rendered app.
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('expo-share-intent', () => require('./shareSheet'));
+jest.mock('expo-crypto', () => {
+  const { randomUUID, randomBytes } = require('node:crypto');
+  return { randomUUID, getRandomBytes: (length) => new Uint8Array(randomBytes(length)) };
+});
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US', currencyCode: 'USD' }],
+  getCalendars: () => [{ firstWeekday: 1 }],
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+// FlashList draws only what it can measure.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+}));

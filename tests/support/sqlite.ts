@@ -1,5 +1,5 @@
 // expo-sqlite's async API over sql.js, which is real SQLite. Closing and reopening keeps the file.
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js';
 
 const engine = initSqlJs();
 let open = null;
