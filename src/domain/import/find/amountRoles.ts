@@ -3,9 +3,12 @@ import { type Span, textBefore } from '../text/spans';
 import {
   AMOUNT_WORDS,
   type AmountRole,
+  FEE_LINE,
   INCLUDED,
   NEGATIVE_SIGN,
   PAYMENT_AMOUNTS,
+  PLAIN_AMOUNT,
+  PLAN_FEE,
   WAIVED,
 } from '../words/amounts';
 import type { WrittenAmount } from './amounts';
@@ -23,7 +26,14 @@ function amountRole(text: string, amount: Span, label: Label): AmountRole {
   const role = roleOf(label, AMOUNT_WORDS) ?? 'unlabelled';
   if (label.headsList && !PAYMENT_AMOUNTS.includes(role) && /D/.test(label.before + label.after))
     return 'unlabelled';
-  if (role.startsWith('fee') && WAIVED.test(`${label.before} ${label.after}`)) return 'unrelated';
+  if (role.startsWith('fee')) {
+    const words = `${label.before} ${label.after}`;
+    return WAIVED.test(words)
+      ? 'unrelated'
+      : role === 'feeOnEach' || PLAN_FEE.test(words) || FEE_LINE.test(label.before)
+        ? role
+        : 'otherFee';
+  }
   const isTakenOff =
     role === 'unlabelled' &&
     NEGATIVE_SIGN.test(textBefore(text, amount.start, 2)) &&
@@ -53,6 +63,18 @@ function relabelCaptioned(text: string, amounts: AmountMention[]): void {
   });
 }
 
+/** "Amount", "to pay" and "tuition fees" name the price only on the largest amount. */
+function relabelLargest(text: string, amounts: AmountMention[]): void {
+  const [largest] = amounts.filter(({ role }) => role !== 'unrelated').sort((a, b) => b.cents - a.cents);
+  if (!largest?.cents) return;
+  const isPlain = ({ start }: Span): boolean => PLAIN_AMOUNT.test(textBefore(text, start, 20));
+  const isPlainAmount =
+    largest.role === 'unlabelled' &&
+    isPlain(largest) &&
+    !amounts.some((other) => other !== largest && (other.cents === largest.cents || isPlain(other)));
+  if (isPlainAmount || largest.role === 'fee' || largest.role === 'otherFee') largest.role = 'price';
+}
+
 export function labelAmounts(
   text: string,
   written: WrittenAmount[],
@@ -62,20 +84,10 @@ export function labelAmounts(
     if (cents === undefined) return [];
     const label = labelOf({ start, end });
     const role = amountRole(text, { start, end }, label);
-    return [
-      {
-        start,
-        end,
-        cents,
-        role,
-        isIncluded: role.startsWith('fee') && INCLUDED.test(`${label.before} ${label.after}`),
-      },
-    ];
+    const isIncluded = role.startsWith('fee') && INCLUDED.test(`${label.before} ${label.after}`);
+    return [{ start, end, cents, role, isIncluded }];
   });
   relabelCaptioned(text, amounts);
-  // "Tuition fees" and "treatment fee" are the price, not a charge on top of it.
-  const largest = Math.max(...amounts.map(({ cents, role }) => (role === 'unrelated' ? 0 : cents)));
-  for (const amount of amounts)
-    if (amount.role === 'fee' && amount.cents > 0 && amount.cents === largest) amount.role = 'price';
+  relabelLargest(text, amounts);
   return amounts;
 }

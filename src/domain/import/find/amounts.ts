@@ -73,7 +73,7 @@ function mainCurrency(figures: Figure[], locale: string): string | undefined {
   const [named, namedVotes = 0] = [...votes].sort((a, b) => b[1] - a[1])[0] ?? [];
   if (!local[0]) return named;
   const { fallback, byRegion } = local[0];
-  if (named && (namedVotes > local.length || named === fallback || byRegion.includes(named))) return named;
+  if (named && (namedVotes >= local.length || named === fallback || byRegion.includes(named))) return named;
   return (
     byRegion
       .split(' ')
@@ -98,7 +98,13 @@ export function findAmounts(
   const currency = mainCurrency(figures, context.locale);
   const unit = currency ?? context.currency ?? 'USD';
   const amounts = figures
-    .filter(({ sign, digits }) => !currency || sign || HAS_CENTS.test(digits))
+    // Among amounts with a sign, a bare figure needs its cents, and "at 10.15" is a time.
+    .filter(
+      ({ sign, digits, start }) =>
+        !currency ||
+        sign ||
+        (HAS_CENTS.test(digits) && !/\b(?:at|by|until|before|after|v) $/.test(textBefore(text, start, 8))),
+    )
     .map(({ start, end, digits, sign }): WrittenAmount => {
       const parsed = parseMoney(digits, unit, styleOf(digits, unit));
       const isForeign = (namedCurrency(sign) ?? unit) !== unit;

@@ -40,7 +40,8 @@ export function isDateline(text: string, date: Span & DateMeaning): boolean {
   const after = text.slice(date.end, date.end + 10);
   if (date.number || date.start > text.indexOf('A') || /^\s?[AD]/.test(after)) return false;
   const cell = /[^\n\t]*$/.exec(textBefore(text, date.start, 40))![0];
-  if (DATELINE.test(cell)) return date.role === 'unlabelled' || date.role === 'due';
+  if (DATELINE.test(textBefore(text, date.start, 10)))
+    return date.role === 'unlabelled' || date.role === 'due';
   return date.role === 'unlabelled' && (cell === '' || /^,? (?:at )?\d\d?:\d\d/.test(after));
 }
 

@@ -1,9 +1,11 @@
 import { MAX_NAME_LENGTH } from '../../limits';
-import { allMatches } from '../text/phrases';
+import { allMatches, pattern } from '../text/phrases';
 import { type Span, spanOf, textBefore } from '../text/spans';
 import {
   AFTER_SENDER,
+  ANY_NAME,
   BEFORE_LENDER,
+  BEFORE_LENDER_PERHAPS,
   BEFORE_SHOP,
   BEFORE_SHOP_PERHAPS,
   COMPANY_ABBREVIATION,
@@ -31,7 +33,8 @@ const MOST_TRIES = 12;
 const HEAD_LINES = 8;
 const HEAD_LENGTH = 400;
 
-const isWhole = (words: RegExp, text: string): boolean => words.exec(text)?.[0] === text;
+const OTHER_WORD = pattern`^${NOT_IN_A_NAME.source}$`;
+const WHOLE_HEADING = pattern`^${HEADING.source}$`;
 
 /** The run of capitalised words that starts here. */
 function nameAt({ text, cased, lender }: NamedText, start: number): Name | undefined {
@@ -44,7 +47,7 @@ function nameAt({ text, cased, lender }: NamedText, start: number): Name | undef
     if (JOINER.test(word)) {
       if (at === start && !isCapitalised) break;
     } else {
-      const isOtherWord = isWhole(NOT_IN_A_NAME, bare) || (at > start && bare === lender?.name.toLowerCase());
+      const isOtherWord = OTHER_WORD.test(bare) || (at > start && bare === lender?.name.toLowerCase());
       if (!isCapitalised || isOtherWord) break;
       end = at + bare.length;
     }
@@ -64,7 +67,7 @@ function otherNameAt(named: NamedText, start: number): Name | undefined {
     known?.start === 0 &&
     known.type !== 'shop' &&
     (known.name === named.lender?.name || known.end === words.length);
-  return isLender || isWhole(HEADING, words) ? undefined : name;
+  return isLender || WHOLE_HEADING.test(words) ? undefined : name;
 }
 
 function introduced(
@@ -106,21 +109,30 @@ function nameAtHead(named: NamedText): Name | undefined {
   );
 }
 
+/** The last line of a letter, when it is more than one word and so not just the writer's first name. */
+function nameInSignature(named: NamedText): Name | undefined {
+  const start = named.text.search(/(?<=\n|, |- ?)[^\n,-]+$/);
+  const name = start > 0 ? otherNameAt(named, start) : undefined;
+  return name?.name.includes(' ') && name.end >= named.text.length - 1 ? name : undefined;
+}
+
 const isFinancial = ({ name }: Name): boolean =>
   name.includes(' ') && FINANCIAL_NAME.test(name.toLowerCase());
 
 /** The shop, and whoever else the message is from. */
 export function findNames(named: NamedText): { shop?: Name; sender?: Name } {
+  const financier = named.lender
+    ? undefined
+    : (introduced(named, [ANY_NAME], isFinancial) ?? introduced(named, [BEFORE_LENDER], () => true));
+  const isShop = (name: Name): boolean => !isFinancial(name) && name.name !== financier?.name;
   const head = nameAtHead(named);
-  const isShop = (name: Name): boolean => !isFinancial(name);
   const shop =
     introduced(named, BEFORE_SHOP, isShop) ??
-    (head && isShop(head) ? head : introduced(named, [BEFORE_SHOP_PERHAPS], isShop));
-  if (named.lender) return { shop };
+    (head && isShop(head) ? head : undefined) ??
+    introduced(named, [BEFORE_SHOP_PERHAPS], isShop) ??
+    (named.lender || financier ? undefined : nameInSignature(named));
+  if (named.lender || financier) return { shop, sender: financier };
 
   const isOther = ({ name }: Name): boolean => !shop?.name.toLowerCase().includes(name.toLowerCase());
-  const sender =
-    introduced(named, [/^|[\n\t]|\b(?:from|with|your|by) /], isFinancial) ??
-    (head && isOther(head) ? head : introduced(named, BEFORE_LENDER, isOther));
-  return { shop, sender };
+  return { shop, sender: head && isOther(head) ? head : introduced(named, BEFORE_LENDER_PERHAPS, isOther) };
 }

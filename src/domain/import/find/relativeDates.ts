@@ -18,6 +18,8 @@ const TERM_LABEL = /(?:term|length|duration|tenure):?\s$/;
 const IN = /\b(?:in|after|within|en|em|dentro de|a los|daqui a|apos) $/;
 // The 2 and the 4 of "in 2, 4 and 6 weeks".
 const EARLIER_IN_LIST = pattern`\b\d\d?(?=(?:, \d\d?){0,4},? (?:and|&|y|e) \d\d? (${UNIT}))`;
+// Only beside an amount do these name a day: the same one, a month on.
+const NEXT_MONTH = /(?<=_ )(?:next month|(the month after))/;
 const WEEK_NUMBER = /\b(week|day) (\d\d?)(?=[:\s]{1,2}A)|(?<=A_{1,14}\s)(week|day) (\d\d?)\b/;
 
 function periodAt(text: string, match: RegExpExecArray): RelativeDate | undefined {
@@ -60,6 +62,11 @@ export function findRelativeDates(text: string): RelativeDate[] {
       ...spanOf(match),
       offset: lengthOf(+match[0], match[1]!),
       from: 'today',
+    })),
+    ...allMatches(NEXT_MONTH, text).map((match): RelativeDate => ({
+      ...spanOf(match),
+      offset: { months: 1 },
+      from: match[1] ? 'previousDate' : 'today',
     })),
     ...allMatches(WEEK_NUMBER, text).map((match): RelativeDate => ({
       ...spanOf(match),

@@ -25,6 +25,8 @@ const MONTH_FIRST = pattern`\b${MONTH}\.?(?:[ -]|\n(?=\d\d?[\n,]))?(?:the )?${DA
 const IN_WORDS = pattern`\b(first|second|third|primero|primeiro) (?:of|de) ${MONTH}(?:${FULL_YEAR})?`;
 const WITH_MONTH_NAME = pattern`${DAY_FIRST.source}|${MONTH_FIRST.source}|${IN_WORDS.source}`;
 const STARTING_MONTH = pattern`\b(${STARTING} (?:in |en |em )?)${MONTH}(?:${FULL_YEAR})?`;
+const ANY_MONTH = pattern`\b${MONTH}`;
+const MONTH_LIST = pattern`^(?:(?:,|,? (?:and|&|y|e)) ${MONTH}(?!\.? ?\d\d?\b))+`;
 const WEEKDAY_BEFORE = pattern`\b(${anyKeyOf(WEEKDAYS)})\.?,?\s(?:the )?$`;
 const PAYMENT_NUMBER_BEFORE = pattern`(?:${PAYMENT}|${ORDINAL} of|\d of) #?$`;
 // Months that are also English words: "2 out of 4", "1 set of", "payment 2 may be".
@@ -93,6 +95,18 @@ function inFigures(text: string): WrittenDate[] {
   });
 }
 
+/** The May and June of "10 April, May and June". */
+function furtherMonths(text: string, date: WrittenDate): WrittenDate[] {
+  const list = MONTH_LIST.exec(text.slice(date.end, date.end + 120))?.[0];
+  if (!list) return [];
+  return allMatches(ANY_MONTH, list).map(({ index, 0: name }) => ({
+    start: date.end + index,
+    end: date.end + index + name.length,
+    month: MONTHS.get(name)!,
+    day: date.day,
+  }));
+}
+
 function inTwoParts(text: string): WrittenDate[] {
   const day = DAY_OF_EACH_MONTH.exec(text);
   const month = day && STARTING_MONTH.exec(text);
@@ -123,7 +137,11 @@ export function findWrittenDates(text: string, thisYear: number): WrittenDate[] 
   const rest = mask(text, yearFirst, 'D');
   const figures = inFigures(rest);
   const named = withMonthNames(mask(rest, figures, 'D'), thisYear);
-  return [...yearFirst, ...figures, ...named, ...inTwoParts(mask(rest, named, 'D'))].map((date) =>
-    withWeekday(text, date),
-  );
+  return [
+    ...yearFirst,
+    ...figures,
+    ...named,
+    ...named.flatMap((date) => furtherMonths(rest, date)),
+    ...inTwoParts(mask(rest, named, 'D')),
+  ].map((date) => withWeekday(text, date));
 }

@@ -20,28 +20,34 @@ export interface Clues extends Facts {
 export const countsAs = ({ counts }: Facts, ...kinds: CountKind[]): CountMention[] =>
   counts.filter(({ kind, count }) => kinds.includes(kind) && count > 0);
 
-const isLaterPayment = ({ date }: Row): boolean =>
+export const isFirstPayment = ({ date }: Row): boolean => date.role === 'first' || date.number === 1;
+export const isLaterPayment = ({ date }: Row): boolean =>
   date.role === 'next' || date.role === 'last' || (date.number ?? 1) > 1;
+
+function checkoutRowOf({ dates }: Facts, rows: Row[]): Row | undefined {
+  const today = rows.filter((row) => row.date.form === 'now' && !isLaterPayment(row));
+  // A due date has no row only when its amount is zero: "Due today $0.00".
+  const rowDates = new Set(rows.map(({ date }) => date));
+  const paysNothing = dates.some((date) => date.form === 'now' && date.role === 'due' && !rowDates.has(date));
+  return today.find(({ amount }) => amount) ?? (paysNothing ? undefined : today[0]);
+}
+
+/** The one amount that the text says is paid, unless it is a later payment or several together. */
+function onlyPaid(facts: Facts, rows: Row[], paidCount = 1): AmountMention | undefined {
+  const [paid, ...others] = amountsAs(facts, 'paid');
+  const isLater = rows.some((row) => row.amount === paid && isLaterPayment(row));
+  return others.length === 0 && paidCount === 1 && !isLater ? paid : undefined;
+}
 
 export function cluesFrom(facts: Facts): Clues {
   const rows = findRows(facts);
-  const today = rows.filter((row) => row.date.form === 'now' && !isLaterPayment(row));
-  const paysNothingNow = facts.dates.some(
-    (date) => date.form === 'now' && date.role === 'due' && !rows.some((row) => row.date === date),
-  );
-  const checkoutRow = today.find(({ amount }) => amount) ?? (paysNothingNow ? undefined : today[0]);
-  const firstRow = rows.find(({ date }) => date.role === 'first' || date.number === 1);
-  const paid = amountsAs(facts, 'paid');
+  const checkoutRow = checkoutRowOf(facts, rows);
   const paidCount = facts.counts.find(({ kind }) => kind === 'paid')?.count;
   const opening =
     amountsAs(facts, 'deposit')[0] ??
     checkoutRow?.amount ??
     amountsAs(facts, 'first')[0] ??
-    firstRow?.amount ??
-    (paid.length === 1 &&
-    (paidCount ?? 1) === 1 &&
-    !rows.some((row) => row.amount === paid[0] && isLaterPayment(row))
-      ? paid[0]
-      : undefined);
+    rows.find((row) => isFirstPayment(row) && row.amount?.role !== 'each')?.amount ??
+    onlyPaid(facts, rows, paidCount);
   return { ...facts, rows, bill: billOf(facts), checkoutRow, opening, paidCount };
 }

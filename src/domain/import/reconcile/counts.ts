@@ -20,6 +20,7 @@ export interface CountOption {
 }
 
 const WEIGHTS = { stated: 4, more: 3.8, times: 2.5, length: 2, possible: 1, needsProof: -2 };
+const NEARBY = 30;
 const MOST_OPTIONS = 6;
 // Two payments that differ by less than this are the same payment, give or take the odd cents.
 const ODD_CENTS = 100;
@@ -66,14 +67,28 @@ function wholeCounts(clues: Clues): CountOption[] {
     ...countsAs(clues, 'times').map((source) => ({ count: source.count, source, weight: WEIGHTS.times })),
     ...clues.planLengths.flatMap((source) => byLength(clues.text, source, step)),
     { count: countByDates(clues) ?? 0, weight: WEIGHTS.possible },
+    { count: Math.max(0, ...clues.rows.map(({ date }) => date.number ?? 0)), weight: WEIGHTS.needsProof },
     ...byDivision(clues),
   ]
     .filter(({ count }) => Number.isInteger(count) && count > 1)
     .slice(0, MOST_OPTIONS);
 }
 
+/** In "$40 paid, $120 to follow in 3 payments" the count is of what the opening payment leaves. */
+function countsTheRest(clues: Clues, opening: AmountMention): boolean {
+  const { wholes } = clues.bill;
+  const isCounted = ({ end }: Span): boolean =>
+    countsAs(clues, 'all').some(({ start }) => start > end && start - end < NEARBY);
+  return wholes.some(
+    (rest) =>
+      rest !== opening && isCounted(rest) && wholes.some(({ cents }) => cents === rest.cents + opening.cents),
+  );
+}
+
 /** "$100 down and 6 payments of $50" is 7 payments; "4 payments, the first $32" is 4. */
-function seemsOpeningExtra({ opening, checkoutRow, rows, bill }: Clues, each?: AmountMention): boolean {
+function seemsOpeningExtra(clues: Clues, each?: AmountMention): boolean {
+  const { opening, checkoutRow, rows, bill } = clues;
+  if (opening && countsTheRest(clues, opening)) return true;
   if (!opening || opening.cents === each?.cents) return false;
   if (each && Math.abs(opening.cents - each.cents - bill.oneOffFeeCents) < ODD_CENTS) return false;
   if (opening.role === 'deposit' || (!each && bill.balance && !bill.principal)) return true;

@@ -83,8 +83,13 @@ function judge(clues: Clues, { entries, isTrimmed }: List): Listing | undefined 
   const isOutnumbered =
     !isCounted && countsAs(clues, 'all', 'more').some(({ count }) => count >= entries.length);
   if ((isOutnumbered && proof < STRONG_PROOF) || (isTrimmed && proof === 0)) return undefined;
+  // A list that falls short of the price may be cut off; one that exceeds it cannot be.
+  const exceedsPrice =
+    paired > 2 && sumCents(entries.filter(hasAmount)) > (finalPrice(clues.bill)?.cents ?? Infinity);
   const standsAlone =
-    total.cents !== undefined && looksLikeSchedule(clues, entries) && !looksPartial(clues, entries);
+    (total.cents !== undefined || exceedsPrice) &&
+    looksLikeSchedule(clues, entries) &&
+    !looksPartial(clues, entries);
   if (proof === 0 && !isCounted && !standsAlone) return undefined;
   return {
     entries,

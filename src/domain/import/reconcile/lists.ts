@@ -3,6 +3,7 @@ import { type Interval, nthDate } from '../../dates/repeat';
 import { sumCents } from '../../money/sums';
 import type { ListedPayment } from '../confirmation';
 import { amountsAs } from '../find/facts';
+import { EQUAL_PAYMENTS } from '../words/terms';
 import { finalPrice } from './bill';
 import { type Clues, countsAs } from './clues';
 import { intervalOf } from './intervals';
@@ -40,7 +41,9 @@ function distinctRows(rows: Row[]): Row[] {
 
 /** Gives bare dates the stated payment, or equal shares of what the other rows leave of the total. */
 function entriesOf(clues: Clues, rows: Row[]): Entry[] {
-  const [each] = amountsAs(clues, 'each');
+  const each =
+    amountsAs(clues, 'each')[0] ??
+    (EQUAL_PAYMENTS.test(clues.text) && !finalPrice(clues.bill) ? clues.opening : undefined);
   const [last] = amountsAs(clues, 'last');
   const entries = rows.map((row, index): Entry => {
     const isOpening = index === 0 && (row === clues.checkoutRow || row.date.role === 'first');

@@ -1,73 +1,83 @@
-import { daysBetween } from '../../dates/day';
-import { type Interval, nthDate } from '../../dates/repeat';
+import { compareDays, daysBetween } from '../../dates/day';
+import { nthDate } from '../../dates/repeat';
+import type { AmountMention } from '../find/amountRoles';
 import type { DateMention } from '../find/dates';
 import { amountsAs } from '../find/facts';
+import type { IntervalMention } from '../find/terms';
 import { allMatches } from '../text/phrases';
 import { spanOf } from '../text/spans';
-import { numberOf } from '../words/common';
-import { DEFERRED_INTEREST, PROMOTION, PROMOTION_LENGTH } from '../words/terms';
+import { lengthOf, numberOf } from '../words/common';
+import { DEFERRED_INTEREST, PAY_IN_DAYS, PROMOTION, PROMOTION_LENGTH } from '../words/terms';
 import { type Clues, countsAs } from './clues';
 import { dayFinding, finding, type Findings } from './findings';
+import { lengthInDays } from './intervals';
 
 // Anything shorter is "pay in 30 days".
 const SHORTEST_PROMOTION = 62;
 
+function isPromotion(clues: Clues): boolean {
+  if (DEFERRED_INTEREST.test(clues.text)) return true;
+  const hasFixedPayments =
+    countsAs(clues, 'all', 'more').some(({ count }) => count > 1) || amountsAs(clues, 'each').length > 0;
+  return (
+    !hasFixedPayments && clues.rows.filter(({ amount }) => amount).length < 2 && PROMOTION.test(clues.text)
+  );
+}
+
 function purchaseDate({ dates, writtenOn }: Clues): DateMention | undefined {
   const past = dates.filter(({ day }) => day <= writtenOn);
-  return (
-    past.find(({ role }) => role === 'purchase') ??
-    past.find(
-      ({ role, form }) => role === 'unlabelled' || role === 'first' || (role === 'due' && form === 'now'),
+  const mayBePurchase = ({ role, form, isSettled }: DateMention): boolean =>
+    role === 'unlabelled' || role === 'first' || (role === 'due' && (form === 'now' || isSettled));
+  return past.find(({ role }) => role === 'purchase') ?? past.find(mayBePurchase);
+}
+
+/** The date that is called the deadline, or else the latest, if it is too far off to be a minimum payment's. */
+function statedDeadline({ dates, writtenOn }: Clues, purchase?: DateMention): DateMention | undefined {
+  const later = dates
+    .filter(
+      ({ day, form, role }) =>
+        form === 'written' && role !== 'unrelated' && day > (purchase?.day ?? writtenOn),
     )
+    .sort((a, b) => compareDays(b.day, a.day));
+  return (
+    later.find(({ role }) => role === 'deadline') ??
+    later.find(({ day }) => daysBetween(writtenOn, day) >= SHORTEST_PROMOTION)
   );
+}
+
+/** "Within 12 months". It may be masked as a date by now, so it is sought in the unmasked text. */
+function statedLength({ text }: Clues, folded: string): IntervalMention | undefined {
+  return allMatches(PROMOTION_LENGTH, folded)
+    .filter(({ index }) => text[index] !== '~')
+    .map((match) => ({ ...spanOf(match), interval: lengthOf(numberOf(match[1]!), match[2]!) }))
+    .find(({ interval }) => lengthInDays(interval) >= SHORTEST_PROMOTION);
+}
+
+function balanceOf(clues: Clues): AmountMention | undefined {
+  const [loose] = amountsAs(clues, 'unlabelled', 'remaining', 'paid', 'payment').sort(
+    (a, b) => b.cents - a.cents,
+  );
+  return amountsAs(clues, 'promotional')[0] ?? clues.bill.principal ?? amountsAs(clues, 'price')[0] ?? loose;
 }
 
 /** "No interest if paid in full by": a balance with a deadline and no fixed payments. */
 export function promoPlan(clues: Clues, folded: string): Findings | undefined {
-  const { text, dates, writtenOn } = clues;
-  const hasFixedPayments =
-    countsAs(clues, 'all').some(({ count }) => count > 1) || amountsAs(clues, 'each').length > 0;
-  if (!DEFERRED_INTEREST.test(text) && (hasFixedPayments || !PROMOTION.test(text))) return undefined;
-
+  if (!isPromotion(clues)) return undefined;
   const purchase = purchaseDate(clues);
-  const ahead = dates.filter(
-    ({ day, form, role }) =>
-      form === 'written' && role !== 'unrelated' && daysBetween(purchase?.day ?? writtenOn, day) > 0,
-  );
-  const latest = [...ahead].sort((a, b) => (a.day < b.day ? 1 : -1))[0];
-  const deadline =
-    ahead.find(({ role }) => role === 'deadline') ??
-    (latest && daysBetween(writtenOn, latest.day) >= SHORTEST_PROMOTION ? latest : undefined);
-  const length = allMatches(PROMOTION_LENGTH, folded).find((match) => text[match.index] !== '~');
-  const term: Interval | undefined =
-    length &&
-    (length[2]!.startsWith('d') ? { days: numberOf(length[1]!) } : { months: numberOf(length[1]!) });
-  const computed = length &&
-    term &&
-    purchase && { value: nthDate(purchase.day, term, 1), from: [spanOf(length)], guess: purchase.guess };
-  const promoEndDate = dayFinding(deadline) ?? computed;
-  const isShort = term ? 'days' in term && term.days < SHORTEST_PROMOTION : !promoEndDate;
+  const deadline = statedDeadline(clues, purchase);
+  const length = statedLength(clues, folded);
   const rate = clues.percentages.find(({ isRate, value }) => isRate && value > 0);
+  const isShort = !length && (!deadline || PAY_IN_DAYS.test(folded));
   if (isShort && !rate) return undefined;
 
-  const amount = amountsAs(
-    clues,
-    'promotional',
-    'financed',
-    'price',
-    'total',
-    'unlabelled',
-    'remaining',
-    'paid',
-    'payment',
-  )[0];
-  const billed =
-    amount?.role === 'price' && clues.bill.hasAdjustments ? (clues.bill.principal ?? amount) : amount;
+  const computed = length &&
+    purchase && { value: nthDate(purchase.day, length.interval, 1), from: [length], guess: purchase.guess };
+  const balance = balanceOf(clues);
   return {
     kind: finding('deferred_interest'),
-    amountCents: finding(billed?.cents, billed),
+    amountCents: finding(balance?.cents, balance),
     firstDate: dayFinding(purchase),
-    promoEndDate,
+    promoEndDate: dayFinding(deadline) ?? computed,
     ratePct: finding(rate?.value, rate),
   };
 }

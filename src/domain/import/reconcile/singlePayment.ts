@@ -1,60 +1,74 @@
-import { plusDays } from '../../dates/day';
+import { type Day, plusDays } from '../../dates/day';
+import type { AmountMention } from '../find/amountRoles';
+import type { DateMention } from '../find/dates';
 import { amountsAs } from '../find/facts';
-import { FROM_SHIPPING, HAS_SHIPPED } from '../words/dates';
-import { PAY_ALL_LATER, PAY_IN_DAYS, SINGLE_PAYMENT } from '../words/terms';
 import { allMatches } from '../text/phrases';
+import { sentenceAround } from '../text/sentences';
 import { spanOf } from '../text/spans';
+import { FROM_SHIPPING, HAS_SHIPPED, PAYMENT_DATES } from '../words/dates';
+import { PAY_ALL_LATER, PAY_IN_DAYS, SINGLE_PAYMENT } from '../words/terms';
 import { type Clues, countsAs } from './clues';
-import { dayFinding, finding, type Findings } from './findings';
+import { dayFinding, type Finding, finding, type Findings } from './findings';
 import { statedTotal } from './total';
+
+const SENTENCE_REACH = 120;
+
+/** The dates on which the payment might be due, the likeliest first. */
+function dueDates({ dates, writtenOn }: Clues): DateMention[] {
+  const rank = ({ form, role }: DateMention): number =>
+    (form === 'written' ? 0 : 2) + (role === 'unlabelled' ? 1 : 0);
+  return dates
+    .filter(
+      ({ role, day, form }) =>
+        form !== 'now' && day >= writtenOn && (role === 'deadline' || PAYMENT_DATES.includes(role)),
+    )
+    .sort((a, b) => rank(a) - rank(b));
+}
+
+/** With no name for it, one payment shows in a single due date for the whole price. */
+function isImplied({ text, intervals, bill }: Clues, dates: DateMention[], due?: AmountMention): boolean {
+  const days = new Set(dates.filter(({ form }) => form === 'written').map(({ day }) => day));
+  if (dates.length === 0 || days.size > 1 || intervals.length > 0) return false;
+  return due && bill.principal ? due.cents === bill.principal.cents : PAY_ALL_LATER.test(text);
+}
+
+function dueDay(clues: Clues, due?: DateMention, inDays?: RegExpExecArray): Finding<Day> | undefined {
+  if (due?.form === 'written') return dayFinding(due);
+  const at = due?.start ?? inDays?.index;
+  if (at === undefined) return undefined;
+  const { start, end } = sentenceAround(clues.text, at, SENTENCE_REACH);
+  if (FROM_SHIPPING.test(clues.text.slice(start, end)) && !HAS_SHIPPED.test(clues.text)) return undefined;
+  if (due || !inDays) return dayFinding(due);
+  const purchased = clues.dates.find(({ role }) => role === 'purchase')?.day ?? clues.writtenOn;
+  return finding(plusDays(purchased, Number(inDays[1] ?? inDays[2])), spanOf(inDays));
+}
 
 /** "Pay in 30 days": the whole price, once, later. */
 export function singlePayment(clues: Clues, folded: string, hasLender: boolean): Findings | undefined {
-  const { text, writtenOn, bill } = clues;
-  if (
-    countsAs(clues, 'all', 'more', 'times').some(
-      ({ count, kind }) => (count > 1 && count !== 30) || kind === 'more',
-    )
-  )
-    return undefined;
-  // "In 30 days" is masked as a date by now.
+  const { text, bill, rows, checkoutRow } = clues;
+  // "In 30 days" is masked as a date by now, so it is sought in the unmasked text.
   const inDays = allMatches(PAY_IN_DAYS, folded).find(({ index }) => text[index] !== '~');
-  const named = inDays ?? SINGLE_PAYMENT.exec(text);
-  const ahead = clues.dates.filter(
-    ({ role, day, form }) =>
-      form !== 'now' &&
-      (role === 'deadline' ||
-        role === 'due' ||
-        role === 'next' ||
-        role === 'first' ||
-        (role === 'unlabelled' && day > writtenOn)),
-  );
-  const written = ahead.filter(({ form }) => form === 'written');
-  const due = written.find(({ role }) => role !== 'unlabelled') ?? written[0] ?? ahead[0];
-  const dueAmount =
-    clues.rows.find(({ date }) => date === due)?.amount ??
-    amountsAs(clues, 'payment', 'remaining', 'each')[0];
-  const isWhole = dueAmount && dueAmount.cents === bill.principal?.cents;
-  const isImplied =
-    hasLender &&
-    due &&
-    new Set(written.map(({ day }) => day)).size < 2 &&
-    clues.intervals.length === 0 &&
-    (isWhole || (PAY_ALL_LATER.test(text) && (!dueAmount || !bill.principal)));
-  if ((!named && !isImplied) || clues.checkoutRow?.amount) return undefined;
+  const counts = countsAs(clues, 'all', 'more').filter(({ start }) => start !== inDays?.index);
+  if (checkoutRow?.amount || counts.some(({ count, kind }) => count > 1 || kind === 'more')) return undefined;
 
+  const named = inDays ?? SINGLE_PAYMENT.exec(text) ?? undefined;
+  const dates = dueDates(clues);
+  const due =
+    rows.find(({ date }) => date === dates[0])?.amount ?? amountsAs(clues, 'payment', 'remaining', 'each')[0];
+  if (!named && !(hasLender && isImplied(clues, dates, due))) return undefined;
+
+  // A rate in the small print does not apply to a payment made on time.
   const stated = statedTotal({ ...bill, bearsInterest: false }, 1);
-  const amountCents = finding(stated.cents, stated.source) ?? finding(dueAmount?.cents, dueAmount);
-  const purchase = clues.dates.find(({ role }) => role === 'purchase');
-  const awaitsShipping = due?.form !== 'written' && FROM_SHIPPING.test(text) && !HAS_SHIPPED.test(text);
-  const byName =
-    inDays && finding(plusDays(purchase?.day ?? writtenOn, Number(inDays[1] ?? inDays[2])), spanOf(inDays));
-  const firstDate = awaitsShipping ? undefined : (dayFinding(due) ?? byName);
+  const amountCents =
+    due && !bill.repayable && !bill.principal
+      ? finding(due.cents, due)
+      : finding(stated.cents, stated.source);
+  const firstDate = dueDay(clues, dates[0], inDays);
+  const payments = amountCents && firstDate && [{ date: firstDate.value, amountCents: amountCents.value }];
   return {
     amountCents,
-    count: finding(1, named ? spanOf(named) : undefined),
+    count: finding(1, named && spanOf(named)),
     firstDate,
-    schedule: amountCents &&
-      firstDate && { ...firstDate, value: [{ date: firstDate.value, amountCents: amountCents.value }] },
+    schedule: payments && { ...firstDate, value: payments },
   };
 }

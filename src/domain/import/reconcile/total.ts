@@ -38,6 +38,7 @@ const PROOF_BY_ROLE: Partial<Record<AmountRole, number>> = {
   unlabelled: 3,
   paid: 3,
 };
+const NEAR_MISS = 0.02;
 const STEEPEST_UNSTATED_INTEREST = 1.6;
 
 /** A gap of under one minor unit per payment. */
@@ -65,7 +66,9 @@ function plusFees(
 function provenBy(bill: Bill, sum: Sum, source: AmountMention): CheckedTotal | undefined {
   const feeCents = bill.oneOffFeeCents + bill.feeOnEachCents * sum.count;
   const plain = source.role === 'remaining' ? bill.paidCents : 0;
-  const adjustments = [plain, sum.upFrontCents, ...bill.deductions.map((cents) => -cents)];
+  // A price holds its deposit; a loan or a balance does not.
+  const upFront = source.role === 'price' || source.role === 'total' ? plain : sum.upFrontCents;
+  const adjustments = [plain, upFront, ...bill.deductions.map((cents) => -cents)];
   for (const fees of feeCents ? [feeCents, 0, -feeCents] : [0]) {
     for (const adjustment of adjustments) {
       const base = source.cents + fees + adjustment;
@@ -125,6 +128,11 @@ export function checkTotal(bill: Bill, sum: Sum): CheckedTotal {
     return cents ? { ...UNKNOWN_TOTAL, cents, source: repayable, proof: WEAK_PROOF } : UNKNOWN_TOTAL;
   }
   if (principal && !explainsGap(bill, sum, principal)) return UNKNOWN_TOTAL;
+  // A figure just off the sum is more likely the total, with a payment misread, than a coincidence.
+  const isJustOff = ({ role, cents }: AmountMention): boolean =>
+    role === 'unlabelled' && Math.abs(cents - sum.cents) < sum.cents * NEAR_MISS;
+  if (!principal && !bill.bearsInterest && !bill.hasAdjustments && bill.wholes.some(isJustOff))
+    return UNKNOWN_TOTAL;
   const oneOff = holdsFees(bill) || sum.firstExtraCents === bill.oneOffFeeCents;
   return plusFees(bill, sum.cents, sum.count, { oneOff, onEach: false });
 }

@@ -56,7 +56,7 @@ function wordsBefore(text: string, start: number, mark: Mark): string {
     // The rest of the previous figure's clause is about that figure.
     window = window.slice(previous + 1).replace(/^_+/, '');
     const lineEnd = window.indexOf('\n');
-    window = window.slice(lineEnd >= 0 ? lineEnd : Math.max(0, window.search(CLAUSE_BREAK)));
+    window = window.slice(lineEnd >= 0 ? lineEnd : Math.max(0, window.trimEnd().search(CLAUSE_BREAK)));
   }
   let from = lastSentenceStart(window);
   for (

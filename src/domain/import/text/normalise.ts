@@ -1,5 +1,6 @@
-import { allMatches, anyOf, pattern } from './phrases';
+import { allMatches, pattern } from './phrases';
 import type { Span } from './spans';
+import { joinWrappedLines } from './wrapping';
 
 /** One space between words, one tab between columns, one line break between lines. */
 export interface NormalText {
@@ -32,12 +33,6 @@ const LOOKALIKES: Record<string, string> = {
   ª: 'a',
 };
 const LINK = /\b(?:https?:\/\/|www\.)\S*[^\s.,)]|@[a-z0-9.-]+[a-z]/g;
-const SHORTEST_WRAPPED_LINE = 30;
-const FULL_LINE = 56;
-const ENDS_MID_PHRASE = pattern`(?:,| ${anyOf`
-  of, the, a, an, and, on, in, at, to, for, from, with, by, is, are, be, will, your, every, then, into, first
-  de, del, el, la, en, y, em, e, do, da, cada
-`})$`;
 
 function tidyGap(gap: string): string {
   const seen = gap.replace(EVERY_UNSEEN, '');
@@ -51,27 +46,6 @@ const foldCharacter = (character: string): string =>
 
 export const fold = (text: string): string =>
   text.replace(/[\u00aa-\u024f\u2010-\u2212]/g, foldCharacter).toLowerCase();
-
-function isWrapped(line: string, next: string): boolean {
-  if (
-    line.length < SHORTEST_WRAPPED_LINE ||
-    /\t|[.!?:]$|^[a-z]+:/.test(line) ||
-    /\t|^[a-z ]{1,25}:|^- /.test(next)
-  )
-    return false;
-  if (ENDS_MID_PHRASE.test(line.slice(-8))) return true;
-  return line.length >= FULL_LINE && (next.length >= FULL_LINE || /[a-z\d)][.!](?: |$)/.test(next));
-}
-
-function joinWrappedLines(text: string): string {
-  const lines = text.split('\n');
-  return lines
-    .map((line, index) => {
-      const next = lines[index + 1];
-      return next === undefined ? line : line + (isWrapped(line, next) ? ' ' : '\n');
-    })
-    .join('');
-}
 
 export function normalise(original: string): NormalText {
   const shifts: { from: number; by: number }[] = [];
@@ -88,7 +62,7 @@ export function normalise(original: string): NormalText {
 
   const originOf = (at: number): number => at + (shifts.findLast(({ from }) => from <= at)?.by ?? 0);
   return {
-    folded: joinWrappedLines(fold(cased)).replace(LINK, (link) => '~'.repeat(link.length)),
+    folded: joinWrappedLines(fold(cased), cased).replace(LINK, (link) => '~'.repeat(link.length)),
     cased,
     inOriginal: ({ start, end }) => ({ start: originOf(start), end: originOf(end - 1) + 1 }),
   };

@@ -1,16 +1,17 @@
-import { ASIDE_OPENING, EXAMPLE_OPENING, HYPOTHETICAL, OWN_PLAN } from '../words/smallPrint';
+import { ASIDE_OPENING, BOILERPLATE, EXAMPLE_OPENING, HYPOTHETICAL, OWN_PLAN } from '../words/smallPrint';
 import { allMatches } from './phrases';
 import { sentenceAround } from './sentences';
 import { blank, type Span } from './spans';
 
 const LONGEST_SENTENCE = 300;
-// Further back than this, a cue is more likely in a mail flattened to one line than in one sentence.
+// A longer lead, or one with labelled figures in it, is a mail flattened to one line rather than a sentence.
 const LONGEST_LEAD = 110;
 const LONGEST_EXAMPLE = 6;
 
 function wholeSentence(text: string, at: number): Span {
   const { start, end } = sentenceAround(text, at, LONGEST_SENTENCE);
-  return { start: at - start > LONGEST_LEAD ? at : start, end };
+  const isFlattened = at - start > LONGEST_LEAD || /\t|: \D{0,3}\d/.test(text.slice(start, at));
+  return { start: isFlattened ? at : start, end };
 }
 
 /** An example runs on to the end of its paragraph, or until the text returns to the reader's own plan. */
@@ -44,6 +45,7 @@ export function withoutSmallPrint(text: string): string {
   return blank(text, [
     ...spansFrom(text, EXAMPLE_OPENING, wholeExample),
     ...spansFrom(text, HYPOTHETICAL, wholeSentence),
+    ...spansFrom(text, BOILERPLATE, wholeSentence),
     // The cue itself stays: it may label an amount just before it or on the next line.
     ...spansFrom(text, ASIDE_OPENING, restOfSentence).map(({ start, end }) => ({
       start: start + (ASIDE_OPENING.exec(text.slice(start, end))?.[0].length ?? 0),

@@ -23,6 +23,8 @@ export type AmountRole =
   | 'remaining'
   | 'fee'
   | 'feeOnEach'
+  /** A fee that nothing ties to the plan. It is never added. */
+  | 'otherFee'
   | 'interest'
   /** A line of the shop's bill: subtotal, tax, delivery. */
   | 'billLine'
@@ -125,7 +127,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
       remaining(?: to pay| amount)?, balance(?: due| owing| after)?, outstanding, (?:left|still) to pay, still owe, owing, the rest, remainder, leav(?:es|ing)
       saldo, restante, pendiente, resto, falta(?: pagar)?
     `,
-    after: following`remaining, remains, left, outstanding, owing, to go, balance, still (?:to pay|owed), restantes?, pendientes?`,
+    after: following`remaining, remains, left, outstanding, owing, to go, to follow, balance, still (?:to pay|owed), restantes?, pendientes?`,
   },
   {
     role: 'each',
@@ -156,7 +158,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
     role: 'payment',
     before: phrases`
       (?:next|upcoming|proxim[oa]|siguiente)(?: ${PAYMENT})?, ${ORDINAL} ${PAYMENT}, ${PAYMENT}(?: #?\d+| amount| of| due| de)
-      (?:total )?(?:due|to pay|payable) ${DATE}, total ${DATE}, amount due, (?:half|quarter|third)(?= \($), ${PERCENT}(?= \($)
+      (?:total )?(?:due|to pay|payable) ${DATE}, total ${DATE}, amount due, (?:half|quarter|third|then|another)(?= $), (?:half|quarter|third)(?= \($), ${PERCENT}(?= \($)
     `,
   },
   {
@@ -176,6 +178,13 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
 
 /** A fee that the other figures already contain. */
 export const INCLUDED = phrases`incl(?:\.|udes?|uding|uded|usive)?, covers, of which, built in, inclu[iy][a-z]*`;
+/** Marks a fee as charged for the plan itself: by its name, or as in "+ $4 fee". */
+export const PLAN_FEE = pattern`\b${anyOf`
+  service, processing, origination, establishment, set.?up, enrol+ment, admin[a-z]*, booking, convenience, instal?lment, one.(?:time|off), plan, transaction, finance, handling
+  account, arrangement, application, merchant, platform, conversion, flat, fixed, plus, with, add(?:s|ed), incl[a-z]*, covers, comision, gastos, tarifa, taxa, comissao, cargo
+`}\b|\+`;
+export const FEE_LINE = /\bfees?(?: \([^)]*\))?[:\s]+$/;
 /** A fee that will not, or only might, be charged. */
-export const WAIVED = phrases`late, miss(?:ed|ing)?, returned, fail(?:s|ed)?, declined, overdue, past due, bounced?, dishonou?red, if, may, might, (?:can|to) (?:reschedule|move|change), waived, optional, refunded, exent[oa], isent[oa]`;
+export const WAIVED = phrases`late, miss(?:ed|ing)?, returned, fail(?:s|ed)?, declined, overdue, past due, bounced?, dishonou?red, if, may, might, (?:can|to) (?:reschedule|move|change|reactivate), cancel[a-z]*, early, your bank, waived, optional, refunded, exent[oa], isent[oa]`;
 export const NEGATIVE_SIGN = pattern`(?:^|[\s:(])-$`;
+export const PLAIN_AMOUNT = pattern`(?:^|[\n\t])(?:amount|(?:amount )?to pay|importe|monto|valor)[:\s]{1,2}$`;

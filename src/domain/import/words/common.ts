@@ -83,4 +83,4 @@ export const QUALIFIER = pattern`\b${anyOf`
 
 /** Phrases that follow a figure directly, unless they label the next figure: "$5 Tax $7". */
 export const following = (list: TemplateStringsArray, ...fragments: string[]): RegExp =>
-  pattern`^\)? ?${anyOf(list, ...fragments)}(?![a-z])(?!:|[ \t]?A)`;
+  pattern`^\)? ?${anyOf(list, ...fragments)}(?![a-z])(?!:|[ \t]?A|(?: [a-z]+){0,2}[:\t] ?A|(?: to)? (?:spend|pay|repay(?:able)?|amount) A)`;

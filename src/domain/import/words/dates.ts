@@ -30,7 +30,7 @@ export const AT_CHECKOUT = anyOf`
   on the day of purchase, when you (?:ordered|checked out|placed (?:the|your) order), straight away, right away, immediately
   al (?:comprar|momento(?: de la compra)?), en el momento de la compra, no (?:ato|momento)(?: da compra)?
   (?<=A_{1,14} (?:(?:is |was )?(?:due|paid|charged|taken|payable) )?)(?:just )?(?:now|ahora|agora), (?<=(?:^|due |pay |paid |charged |payable |[\n\t]))(?:now|ahora|agora)(?=[: \t\n]{1,2}A)
-  (?<=(?:first|1st) (?:${PAYMENT} |one )?(?:is )?(?:due |paid |taken )?)(?:just )?now, this (?:morning|afternoon|evening)
+  (?<=(?:first|1st) (?:${PAYMENT} |one )?(?:is )?(?:due |paid |taken )?)(?:just )?now, (?<=(?:starting|starts|beginning|account|card) )(?:just )?now, this (?:morning|afternoon|evening)
 `;
 
 export const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR', 'GU'];
@@ -52,7 +52,7 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
     before: withNoAmountAfter`
       deliver(?:y|ed|s)?, arriv(?:es?|ing|al), ship(?:s|ping), dispatch, eta, expected, pick.?up, collect(?:ion)? (?:from|in store), ready (?:by|on|for), fitting, installation
       appointment, cleaning, visit, check.?(?:in|up), check.out(?=:), depart(?:s|ure|ing)?, flight, travel dates?, event, returns?, warranty, renews?, birth
-      statement(?: closing)?(?: date)?, closing date, as (?:of|at), printed, updated, exp(?:iry)?(?=[ .:]*$), valid (?:until|thru|through), (?:offer|sale) ends
+      statement(?: closing)? date, closing date, as (?:of|at), printed, updated, exp(?:iry)?(?=[ .:]*$), valid (?:until|thru|through), (?:offer|sale) ends
       nothing(?: [a-z]+){0,4}, no (?:[a-z]+ )?(?:payments?|money|deposit|charge)(?: [a-z]+){0,3}, (?:won't|not) (?:be )?(?:pay|charged?)[a-z ]*
       entrega, llega(?:ra)?, chega, previs(?:ao|t[ao]), nada, no pagas
     `,
@@ -79,13 +79,13 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
     role: 'first',
     before: phrases`
       (?:first|1st|initial|primer[oa]?|primeir[oa]|1\.?(?:er|ra|[oa]))${ONE}, start(?:s|ing)?, begin(?:s|ning)?, commenc(?:es|ing|e), kick(?:s|ing)? off, w\.?e\.?f, effective
-      from(?= (?:the )?$), a partir d[eo]l?, desde, empez[a-z]+, empiezan?, comenz[a-z]+, comienzan?, comec[a-z]+, inicio
+      from(?= (?:the |next |this )?$), a partir d[eo]l?, desde, empez[a-z]+, empiezan?, comenz[a-z]+, comienzan?, comec[a-z]+, inicio
     `,
     after: following`(?:is |was )?(?:your |the )?first ${PAYMENT}`,
   },
   {
     role: 'next',
-    before: phrases`(?:next|upcoming|following|proxim[oa]s?|siguientes?|seguintes?)${ONE}, next up, coming up`,
+    before: phrases`(?<!(?:from|starting|starts|beginning) )(?:next|upcoming|following|proxim[oa]s?|siguientes?|seguintes?)${ONE}, next up, coming up`,
   },
   {
     role: 'last',
@@ -102,7 +102,7 @@ export const DUE = phrases`
 /** "Payment 2", "second instalment", "2 of 4", or a bare "2" that starts a row. One group holds the number. */
 export const PAYMENT_NUMBER = pattern`${anyOf`
   \b${PAYMENT} (?:no\.? ?|#)?(\d\d?)\b
-  \b(${ORDINAL})(?: ${PAYMENT}| one| of| is| on| due|:|\t)
+  \b(${ORDINAL})(?: ${PAYMENT}| one| of(?! (?:I|each|every|the month))| is| on| due|:|\t)
   \b(\d\d?)(?: of | de |\/)\d\d?\b(?! (?:[a-z]+ )?(?:paid|made|complete|pag|left|remain))
   ^\s*#?(\d\d?)[.)\t ]\s*(?:A_*\s*)?$
 `}`;
@@ -115,7 +115,7 @@ export const MAIL_DATE = pattern`(?:^|\n)(?:date|sent|fecha|data|enviad[oa](?: e
 export const MAIL_HEADER = pattern`(?:^|\n)(?:from|subject|to|de|asunto|assunto|para):`;
 export const QUOTE_INTRODUCTION = phrases`wrote:, escribio:, escreveu:`;
 /** A line that holds only the date of the message itself. */
-export const DATELINE = pattern`^(?:date|dated|fecha|data):? $`;
+export const DATELINE = pattern`(?:^|[\n\t])(?:date|dated|fecha|data):?\s$`;
 /** A period that runs from a day which the text may not give. */
 export const FROM_SHIPPING = phrases`
   (?:after|from|of|once|when) (?:[a-z']+ ){0,3}(?:ships?|shipped|shipping|shipment|dispatch(?:ed|es)?|deliver(?:y|ed)|sent), (?:tras|desde|despues de)l? (?:el )?envio
@@ -123,3 +123,12 @@ export const FROM_SHIPPING = phrases`
 export const HAS_SHIPPED = phrases`(?:has|have|was|were|just) (?:been |now )?(?:shipped|dispatched|sent), (?:shipped|dispatched) D`;
 /** Ends the words before a date that has another payment without naming it. */
 export const SAME_AGAIN = pattern`\b(?:half|rest|remainder|balance|other|another|same|again|then|resto)(?: on| by| el| em)? $`;
+
+/** A line inside a row, between its date and its amount. */
+export const STATUS_LINE = pattern`\n[^a-z\nA-Z]{0,3}${anyOf`
+  paid, upcoming, scheduled, completed?, pending, due, unpaid, autopay, processing, next(?: ${PAYMENT})?, pagad[oa], pendiente, pag[oa], pendente
+`}[^a-z\nA-Z]{0,3}(?=\n)`;
+export const BETWEEN_ROWS = phrases`then, followed, luego, depois`;
+export const LIST_CONJUNCTION = /[,;]|\b(?:and|y|e)\b/;
+/** All that stands between the dates of "3 May, 17 May and 31 May". */
+export const BETWEEN_LISTED = /^(?:[^a-zA-Z]|\b(?:and|then|on|due|paid|y|e|el|em)\b){1,20}$/;

@@ -19,7 +19,7 @@ export const LENDERS: Record<LenderType, string> = {
     Genoapay, Oxipay, StepPay, Brighte, Four = four(?=:| app), Apple Pay Later, Amazon Pay Later, Flipkart Pay Later, Mercado Crédito, Paytm Postpaid
   `,
   wallet: String.raw`
-    PayPal Credit, PayPal, Shop Pay, Monzo, Revolut, Mercado Pago, Grab = grab ?pay(?:later)?, PicPay, Curve = curve flex
+    PayPal Credit, PayPal, Shop Pay, Monzo, Revolut, Mercado Pago, Grab = grab(?: ?pay(?:later)?|(?= receipt|\n)), PicPay, Curve = curve flex
   `,
   shop: String.raw`Amazon = amazon(?! (?:store card|prime visa))`,
   bank: String.raw`

@@ -19,22 +19,25 @@ export const BEFORE_SHOP: RegExp[] = [
     merchant, retailer, store, shop, seller, vendor, provider, where, business, practice, dealer, sold by, paid to, payee, (?:purchased?|bought|ordered) (?:at|from)
     comercio, tienda, vendedor, establecimiento, loja, lojista, estabelecimento, comerciante
   `}(?: name)?(?::\s?|[\t\n]| - )`,
-  pattern`\b(?:${ORDER}|${AMOUNT}|spent|bought|ordered|shopped|used|approved|confirmed)(?: (?:#|no\.? )?[a-z-]*\d[\w-]*)?(?: ${DATE}| of ${AMOUNT}| on ${DATE})? (?:at|from|with|@|on(?= [a-z])) |(?:shipped|sold|dispatched) by |\b(?:${COMPRA}|${AMOUNT}|\dx|aprovad[oa]|aprobad[oa]) (?:en|em|n[ao]|con|com) `,
+  pattern`\b(?:${ORDER}|${AMOUNT}|spent|bought|ordered|shopped|used|approved|confirmed)(?: (?:#|no\.? )?[a-z-]*\d[\w-]*)?(?: ${DATE}| of ${AMOUNT}| on ${DATE})? (?:at|from|with|@|on(?= [a-z])) |(?:shipped|sold|dispatched|supplied) by |\b(?:${COMPRA}|${AMOUNT}|\dx|aprovad[oa]|aprobad[oa]) (?:en|em|n[ao]|con|com) `,
   pattern`\b(?:your|the|tu|su|sua) (?:${AMOUNT} )?(?=(?:[a-z&'.+-]+ ){1,5}(?:order|purchase|booking|basket))`,
   pattern`\b(?:at|(?:${ORDER}|${AMOUNT}|pay in \d|\d) (?:for|to)|(?:thanks|thank you) for choosing|(?:order confirmed|schedule|approved|confirmed|new plan|confirmation|purchase)(?::| -)) `,
 ];
-export const BEFORE_SHOP_PERHAPS = pattern`\b(?:from|with|for|your|you paid|en|em|n[ao]) `;
+export const BEFORE_SHOP_PERHAPS = pattern`\b(?:from|with|for|your|(?:you|we've|we) paid|en|em|n[ao]) |, (?=[a-z&' ]{3,40} has )|[!.] (?=[a-z&' ]{3,40} (?:confirmation|receipt))`;
 
 /** What comes before the name of a lender that is not on the list. */
-export const BEFORE_LENDER: RegExp[] = [
-  pattern`\b(?:lender|creditor|financed by|provided by|(?:loan|invoice|credit|plan) (?:from|with)|(?:pay|paid|paying|split)(?: [a-z\d]+){0,3} (?:with|using|through|via)):? `,
+export const BEFORE_LENDER = pattern`\b(?:lender|creditor|financed by|(?:credit|finance|financing) (?:is )?provided by|(?:pay|paid|paying|split)(?: [a-z\d]+){0,3} (?:with|using|through|via)):? `;
+export const BEFORE_LENDER_PERHAPS: RegExp[] = [
+  pattern`\b(?:loan|invoice|credit|plan) (?:from|with) `,
   pattern`\nthe (?=[a-z &]{2,30} (?:team|crew))|\n(?:team|equipo|equipe) `,
-  pattern`\b(?:your|using|choosing|with|via|tu|con|com) `,
+  pattern`\b(?:using|choosing|with|via|con|com) |\b(?:your|tu) (?=[a-z ]{3,30} (?:purchase|plan|order|account))`,
 ];
+/** Wherever a name may start. One that holds a financial word is a lender's. */
+export const ANY_NAME = pattern`^|[\n\t]|\b(?:from|with|your|by|to) `;
 export const FINANCIAL_NAME = phrases`bank, banco, credit union, finance, financial, financiera, financeira, lending, credit, credito`;
 
 /** What comes after a shop's name that stands alone at the start of a sentence. */
-export const AFTER_SENDER = pattern`^(?:[\n\t:]|$| - |, A| A| (?:paid|order|purchase|has|is|receipt|payment plan|confirms?|credit card)\b)`;
+export const AFTER_SENDER = pattern`^(?:[\n\t:]|$| - |, A| A| #| (?:paid|order|purchase|has|is|receipt|payment plan|confirms?|credit card)\b)`;
 export const SENDER_LINE = pattern`(?:^|\n)(?:from|de): "?`;
 
 /** Words that join the parts of a name. */
@@ -52,5 +55,5 @@ export const NOT_IN_A_NAME = phrases`
 /** Lines that head a message or a screen without naming anyone. */
 export const HEADING = phrases`
   ${NUMBER}(?=$), back, home(?=$), done, success, congratulations, great, good, nice, all set, welcome, forwarded, original, begin, message, messages, now, inbox, overview, activity, timeline, active, manage
-  view, items?, notifications?, alert, important, text, sms, mr, mrs, ms, customer, cardholder, lte, 5g, wallet, help, new, shipping, delivery, tax, heads, just, here, please, app, us, me, eligible, otp, pin, store, merchant, shop(?=$)
+  view, items?, notifications?, alert, important, text, sms, mr, mrs, ms, customer, cardholder, lte, 5g, wallet, help, new, shipping, delivery, tax, heads, just, here, please, app, us, me, eligible, fare, otp, pin, store, merchant, shop(?=$)
 `;

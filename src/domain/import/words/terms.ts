@@ -20,7 +20,7 @@ export const NAMED_INTERVALS: [RegExp, Interval][] = [
   [phrases`quarterly, trimestral(?:es)?, trimestrais`, { months: 3 }],
   [phrases`bimestral(?:es)?, bimestrais`, { months: 2 }],
   [
-    phrases`(?<!semi-|bi-)monthly, mthly, pcm, mensual(?:es|mente)?, mensa(?:l|is|lmente), todo dia \d\d?, same (?:day|date) (?:of )?(?:each|every) month`,
+    phrases`(?<!semi-|bi-)monthly, mthly, pcm, mensual(?:es|mente)?, mensa(?:l|is|lmente), todo dia \d\d?, each of the (?:next|following) ${NUMBER} months, month by month, mes a mes`,
     { months: 1 },
   ],
 ];
@@ -73,7 +73,7 @@ export const COUNT_PHRASES: [CountKind, RegExp][] = [
     'more',
     phrases`
       ${N}${IN_FIGURES} ${FURTHER}(?: ${DESCRIBED},?){0,3}(?: ${PAYMENTS}| ${PAYMENT}|(?= (?:of|at|every|on|to|due|x|will|are|[IAD])|[.,\n]|$))
-      ${THEN},? ${N}${IN_FIGURES}(?:(?: ${DESCRIBED},?){0,3} ${PAYMENTS}|(?= ?x| (?:of|at|de|are|will|come|follow|run|fall|go|due|[I]|on D)))
+      ${THEN},? ${N}${IN_FIGURES}(?:(?: ${DESCRIBED},?){0,3} ${PAYMENTS}|(?= ?x| (?:of|at|de|are|will|quarters|thirds|come|follow|run|fall|go|due|[I]|on D)))
       (?<!of |de )${N}(?: ${DESCRIBED}){0,2}(?: ${PAYMENTS}| ${PAYMENT})?(?: (?:of|de) ${AMOUNT})? ${LEFT}(?![: \t]{1,2}A), (?:${PAYMENTS} ${LEFT}|remaining ${PAYMENTS})[:\s(]{1,2}${N}${NOT_A_PERIOD}
     `,
   ],
@@ -82,7 +82,7 @@ export const COUNT_PHRASES: [CountKind, RegExp][] = [
     phrases`
       (?<!${PAYMENT} )${N}${IN_FIGURES}(?:,? ${DESCRIBED}){0,4}[ -]${PAYMENTS}, ${N}[ -](?:part|pay|${PAYMENT} plan), ${N} msi
       (?:pay(?:ing)?|paid|split|divided|spread|slice|paga|pague|dividid[oa]|parcelad[oa]|fraccionad[oa])(?: it| this| evenly| equally)?[ -]?(?:in|into|en|em)[ -]?${N}x?${NOT_A_PERIOD}
-      (?:in|en|em) ${N} ?x, split ${N} ways, ${N} ?x(?= (?:de |sem |com |s/)), (?:split|divided) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}, ${N} lots of
+      (?:in|en|em) ${N} ?x, split ${N} ways, ${N} ?x(?= (?:de |sem |com |s/)), (?:split|divided) (?:your|the|this) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}, ${N} lots of
       ${COUNT_LABEL}[:\s]{1,2}${N}${NOT_A_PERIOD}, ${N} (?:in (?:all|total)|altogether|total(?=\))), ${N} times
       (?:${PAYMENTS}|parcelamento)(?::\s?|[\t\n]| \()${N}(?![.)]? ?[AD]|\t|${OF}\d|\.? ${PAYMENT}|[.)] [a-z])(?=[xX]|[^a-z]|$)${NOT_A_PERIOD}
       (?:${PAYMENT} (?:no\.? ?|#)?(?:\d\d?|one)|${ORDINAL}(?: ${PAYMENT})?)\s?\(?${OF}(?:your |the )?${N}${NOT_A_PERIOD}, (?<=(?:^|[\n\t(:]|paid|made) ?)\d\d?${OF}${N}(?=[\n\t):]| [AD-]| ${MADE}|$), \d\d?${OF}${N}(?= (?:${MADE}|${LEFT}))
@@ -95,7 +95,7 @@ export const COUNT_PHRASES: [CountKind, RegExp][] = [
 ];
 
 /** How long the plan runs. The groups are the number and the unit. */
-export const PERIOD = pattern`\b${N}${IN_FIGURES}[ -]?(${UNIT})|\b(?:tenure|tenor|term) ?\((?:in )?(months)\):?\s(\d\d?)`;
+export const PERIOD = pattern`\b(?<![\d.,#/:-])(${NUMBER}|(?<=for |over )a)${IN_FIGURES}[ -]?(${UNIT})|\b(?:tenure|tenor|term) ?\((?:in )?(months)\):?\s(\d\d?)`;
 export const PLAN_LENGTH = {
   before: pattern`\b(?:over|for|across|within|in|x|term|tenure|tenor|length|duration|period|plan|financing|plazo|prazo|durante|a|en|em|por)(?: of| is| de| the next)?[: \t\n(-]{0,3}$`,
   after: pattern`^,? (?:[a-zP_-]+ )?(?:plan|term|loan|agreement|contract|financ[a-z]+|instal?lments?|interest|promo[a-z]*|same as cash|tenure|emi|sin interes[a-z]*|sem juros|at [AP]|of A|x)\b|^ at [AP]`,
@@ -131,7 +131,7 @@ export const PROMOTION = phrases`
   promo(?:tion(?:al)?)? (?:balance|purchase|period|plan|financing|end[a-z]*|expir[a-z]+), special financing, interest.free (?:period|until|term|for|promotion|plan|purchase)
   P_* (?:[a-z]+ ){0,2}(?:until|for \d+ months|period|offer), no interest (?:until|for), \d+ months? (?:interest.free|no interest), buy now,? pay (?:later|in|nothing)
 `;
-export const PROMOTION_LENGTH = pattern`\b${N}[ -]?(months?|mos?|meses|days|dias)\b`;
+export const PROMOTION_LENGTH = pattern`\b${N}[ -]?(months?|mos?|meses|days|dias|years?)\b(?! (?:warranty|guarantee|old))`;
 
 /** Ends the words before a last payment that comes on top of the counted ones. */
 export const ONE_MORE_PAYMENT = pattern`\b(?:(?:and|then|plus|followed by|y|e|mas|mais) (?:an?|one|1|una?|uma?)|(?:1|one) (?:final|last)) [a-zI_ ]*$`;

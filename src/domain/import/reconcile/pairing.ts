@@ -1,0 +1,118 @@
+import type { AmountMention } from '../find/amountRoles';
+import type { DateMention } from '../find/dates';
+import { SENTENCE_END } from '../text/sentences';
+import { PAYMENT_AMOUNTS } from '../words/amounts';
+import { BETWEEN_ROWS, LIST_CONJUNCTION, PAYMENT_DATES, STATUS_LINE } from '../words/dates';
+
+export type Figure = DateMention | AmountMention;
+export type Pairs = Map<DateMention, AmountMention>;
+
+const WIDEST_GAP = 70;
+const MOST_COLUMNS = 6;
+const PAIR_WORTH = 12;
+const COSTS = { character: 0.05, lineBreak: 3, column: 0.5, conjunction: 3, rowNumber: 1, sentenceEnd: 9 };
+const EVERY_STATUS_LINE = new RegExp(STATUS_LINE.source, 'g');
+
+export const isDate = (figure: Figure): figure is DateMention => 'day' in figure;
+
+function labelsAgree(date: DateMention, amount: AmountMention): boolean {
+  if (amount.role === 'last' && date.role === 'first') return false;
+  const isOpening = amount.role === 'first' || amount.role === 'deposit';
+  if (isOpening && (date.role === 'next' || date.role === 'last')) return false;
+  return PAYMENT_DATES.includes(date.role) && PAYMENT_AMOUNTS.includes(amount.role);
+}
+
+/** A list's heading ("Remaining:", "Order confirmed:") passes for the label of its first date or amount. */
+function opensList(date: DateMention, amount: AmountMention, gap: string): boolean {
+  const isOnePayment =
+    PAYMENT_DATES.includes(date.role) || (date.role === 'purchase' && PAYMENT_AMOUNTS.includes(amount.role));
+  return isOnePayment && /^[^\n]{1,8}$/.test(gap);
+}
+
+function distanceOf(gap: string): number {
+  if (BETWEEN_ROWS.test(gap)) return Infinity;
+  return (
+    COSTS.character * gap.length +
+    COSTS.lineBreak * (gap.split('\n').length - 1) +
+    (SENTENCE_END.test(gap) ? COSTS.sentenceEnd + COSTS.character * gap.length : 0) +
+    (gap.includes('\t') ? COSTS.column : 0) +
+    (LIST_CONJUNCTION.test(gap) ? COSTS.conjunction : 0) +
+    (/\n[^\n]*(?:\d|[a-z]{4}[^\n]*\n)/.test(gap) ? COSTS.rowNumber : 0)
+  );
+}
+
+/** How likely two neighbours are to be one payment; 0 when they cannot be. */
+function affinity(text: string, left: Figure, right: Figure, repeated: Set<number>): number {
+  const [date, amount] = isDate(left) ? [left, right] : [right, left];
+  if (!isDate(date) || isDate(amount) || right.start - left.end > WIDEST_GAP) return 0;
+  const gap = text.slice(left.end, right.start).replace(EVERY_STATUS_LINE, '');
+  const isRepeated = repeated.has(amount.cents);
+  if (!labelsAgree(date, amount) && !(isRepeated && opensList(date, amount, gap))) return 0;
+  // "Your payment is $30. It is due on 3 May" is one payment; a date and the next sentence's amount are not.
+  if ((date === left || amount.role === 'unlabelled') && SENTENCE_END.test(gap)) return 0;
+  return Math.max(0, PAIR_WORTH - distanceOf(gap) + (isRepeated ? 1 : 0));
+}
+
+/** The values that occur twice or more, at least once as a payment. */
+function repeatedPayments(figures: Figure[]): Set<number> {
+  const amounts = figures.filter((figure): figure is AmountMention => !isDate(figure));
+  const times = new Map<number, number>();
+  for (const { cents } of amounts) times.set(cents, (times.get(cents) ?? 0) + 1);
+  const payments = amounts.filter(
+    ({ role, cents }) => PAYMENT_AMOUNTS.includes(role) && times.get(cents)! > 1,
+  );
+  return new Set(payments.map(({ cents }) => cents));
+}
+
+/** Pairs neighbours so that the affinities have the greatest sum. That settles which side a list's amounts are on. */
+export function pairNeighbours(text: string, figures: Figure[]): Pairs {
+  const repeated = repeatedPayments(figures);
+  // The greatest sum for the first so many figures.
+  const best = [0, 0];
+  for (let index = 1; index < figures.length; index++) {
+    const paired = best[index - 1]! + affinity(text, figures[index - 1]!, figures[index]!, repeated);
+    best.push(Math.max(best[index]!, paired));
+  }
+  const pairs: Pairs = new Map();
+  for (let index = figures.length - 1; index > 0; index--) {
+    if (best[index + 1] === best[index]) continue;
+    const [right, left] = [figures[index]!, figures[--index]!];
+    if (isDate(left)) pairs.set(left, right as AmountMention);
+    else pairs.set(right as DateMention, left);
+  }
+  return pairs;
+}
+
+/** A table on its side: a run of dates, then as many amounts, or the other way round. */
+export function pairRuns(runs: Figure[][]): Pairs {
+  const pairs: Pairs = new Map();
+  runs.forEach((run, index) => {
+    const next = runs[index + 1];
+    if (run.length < 3 || next?.length !== run.length || isDate(run[0]!) === isDate(next[0]!)) return;
+    const [dates, amounts] = isDate(run[0]!) ? [run, next] : [next, run];
+    dates.forEach((date, place) => pairs.set(date as DateMention, amounts[place] as AmountMention));
+  });
+  return pairs;
+}
+
+/** In a loan's table with no headings to go by, the payment is the column that sums two others, or the steadiest. */
+export function pickPaymentColumn(text: string, pairs: Pairs, runs: Figure[][]): void {
+  const runFrom = new Map(runs.map((run) => [run[0], run as AmountMention[]]));
+  const table = [...pairs].flatMap(([date, amount]) => {
+    const cells =
+      runFrom
+        .get(amount)
+        ?.slice(0, MOST_COLUMNS)
+        .filter(({ start }) => !text.slice(date.end, start).includes('\n')) ?? [];
+    return date.start < amount.start && cells.length > 2 ? [{ date, cells }] : [];
+  });
+  const top = table[0]?.cells.map(({ cents }) => cents);
+  if (!top || table.length < 2 || table.some(({ cells }) => cells.length !== top.length)) return;
+  const variety = (column: number): number => new Set(table.map(({ cells }) => cells[column]!.cents)).size;
+  const isSum = (cents: number): boolean =>
+    top.some((part, index) => part > 0 && part < cents && top.includes(cents - part, index + 1));
+  const rank = (column: number): number =>
+    top[column] === 0 ? Infinity : variety(column) - (isSum(top[column]!) ? 1.5 : 0);
+  const [column = 0] = [...top.keys()].sort((a, b) => rank(a) - rank(b));
+  for (const { date, cells } of table) pairs.set(date, cells[column]!);
+}
