@@ -11,7 +11,10 @@ import { QuestionDialog } from './src/components/messages/QuestionDialog';
 import { useSharedText } from './src/device/sharedText';
 import { useDayChange } from './src/hooks/useDayChange';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { LockGate } from './src/screens/lock/LockGate';
+import { keepBackingUp } from './src/stores/backupStore';
 import { openLedger, useLedgerStore } from './src/stores/ledgerStore';
+import { keepRemindersCurrent } from './src/stores/reminderSync';
 import { receiveShare } from './src/stores/shareStore';
 import { FONT_FILES } from './src/theme/fontFiles';
 import { Themed } from './src/theme/Themed';
@@ -25,15 +28,17 @@ function Root(): ReactElement {
   useEffect(() => void openLedger(), []);
   useEffect(() => void (isStarting || hideAsync()), [isStarting]);
   useDayChange();
+  useEffect(() => (phase === 'ready' ? keepRemindersCurrent() : undefined), [phase]);
+  useEffect(() => (phase === 'ready' ? keepBackingUp() : undefined), [phase]);
 
   if (isStarting) return <Backdrop />;
   if (phase === 'ready') {
     return (
-      <>
+      <LockGate>
         <RootNavigator />
         <NoticeBar />
         <QuestionDialog />
-      </>
+      </LockGate>
     );
   }
   // A browser's database worker cannot recover from a failed start, so there the page loads again.

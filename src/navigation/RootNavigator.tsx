@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
 import { t } from '../locales';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { CardFormScreen } from '../screens/cards/CardFormScreen';
 import { ConfirmBalanceScreen } from '../screens/cards/ConfirmBalanceScreen';
 import { ChangePaymentScreen } from '../screens/corrections/ChangePaymentScreen';
@@ -19,6 +21,7 @@ import { LimitScreen } from '../screens/money/LimitScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaydayFormScreen } from '../screens/paydays/PaydayFormScreen';
 import { PaydaysScreen } from '../screens/paydays/PaydaysScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { GoalFormScreen } from '../screens/recurring/GoalFormScreen';
 import { RecurringFormScreen } from '../screens/recurring/RecurringFormScreen';
 import { useLedgerStore } from '../stores/ledgerStore';
@@ -61,11 +64,14 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Paste" component={PasteScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="Limit" component={LimitScreen} />
+              <Stack.Screen name="Backup" component={BackupScreen} />
+              <Stack.Screen name="Privacy" component={PrivacyScreen} />
             </>
           ) : (
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
           <Stack.Screen name="Currency" component={CurrencyScreen} navigationKey={String(isOnboarded)} />
+          <Stack.Screen name="Restore" component={RestoreScreen} navigationKey={String(isOnboarded)} />
         </Stack.Navigator>
       </Portal.Host>
     </NavigationContainer>

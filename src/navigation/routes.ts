@@ -33,6 +33,9 @@ export type StackRoutes = {
   Import: { text: string; confirmation: Confirmation };
   Limit: undefined;
   Currency: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

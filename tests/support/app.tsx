@@ -4,14 +4,24 @@ import { AppState } from 'react-native';
 import App from '../../App';
 import { openLedgerDatabase } from '../../src/database/ledgerDatabase';
 import { useAffordStore } from '../../src/stores/affordStore';
+import { useBackupStore } from '../../src/stores/backupStore';
 import { useLedgerStore } from '../../src/stores/ledgerStore';
+import { useLockStore } from '../../src/stores/lockStore';
 import { useNoticeStore } from '../../src/stores/noticeStore';
 import { useQuestionStore } from '../../src/stores/questionStore';
 import { useShareStore } from '../../src/stores/shareStore';
 import { TODAY } from './ledgers';
 import { disk } from './sqlite';
 
-const STORES = [useAffordStore, useLedgerStore, useNoticeStore, useQuestionStore, useShareStore];
+const STORES = [
+  useAffordStore,
+  useBackupStore,
+  useLedgerStore,
+  useLockStore,
+  useNoticeStore,
+  useQuestionStore,
+  useShareStore,
+];
 const appStateListeners = new Set();
 
 beforeEach(() => {

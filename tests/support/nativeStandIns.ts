@@ -15,7 +15,15 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ firstWeekday: 1 }],
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => require('./phone').datePicker);
+jest.mock('expo-notifications', () => require('./phone').notifications);
+jest.mock('expo-local-authentication', () => require('./phone').localAuthentication);
+jest.mock('expo-screen-capture', () => require('./phone').screenCapture);
+jest.mock('expo-file-system', () => {
+  const { Directory, pickFileAsync } = require('./phone');
+  const actual = jest.requireActual('expo-file-system');
+  return { ...actual, Directory, File: Object.assign(actual.File, { pickFileAsync }) };
+});
 // FlashList draws only what it can measure.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -23,3 +31,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }));
+
+beforeEach(() => void require('./phone').resetPhone());

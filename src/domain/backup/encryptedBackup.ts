@@ -14,9 +14,10 @@ const SALT_BYTES = 16;
 const NONCE_BYTES = 12;
 // A phone's timer waits for the next frame, so shorter slices would spend most of the time idle.
 const WORK_SLICE_MS = 50;
+const PROGRESS_STEPS = 25;
 
 type Cost = typeof COST;
-/** From 0 to 1. */
+/** From 0 to 1, in steps coarse enough to draw. */
 export type OnProgress = (done: number) => void;
 
 const countRule = z.int().check(z.positive());
@@ -50,7 +51,7 @@ const deriveKey = (
     ...cost,
     dkLen: KEY_BYTES,
     asyncTick: WORK_SLICE_MS,
-    onProgress,
+    onProgress: (done) => onProgress?.(Math.floor(done * PROGRESS_STEPS) / PROGRESS_STEPS),
   });
 
 export async function encryptBackup(

@@ -12,6 +12,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { applyChange } from '../../stores/ledgerStore';
+import { ReminderSection } from '../settings/components/ReminderSection';
 
 // Once onboarded, the navigator swaps this screen for the tabs.
 const stay = (): void => undefined;
@@ -45,6 +46,12 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
           onPress={() => navigation.navigate('Currency')}
         />
       </Card>
+      <ReminderSection />
+      <PillButton
+        label={t('safety.restore.title')}
+        look="plain"
+        onPress={() => navigation.navigate('Restore')}
+      />
     </ScreenFrame>
   );
 }

@@ -1,3 +1,41 @@
-export function BackupNotice(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { PillButton } from '../../../components/buttons/PillButton';
+import { Prompt } from '../../../components/messages/Prompt';
+import { isBackupDue } from '../../../domain/backup/weeklyBackup';
+import { updateSettings } from '../../../domain/changes/settings';
+import { useBook } from '../../../hooks/useBook';
+import { t } from '../../../locales';
+import { weeklyBackupNeeds } from '../../../stores/backupStore';
+import { applyChange } from '../../../stores/ledgerStore';
+
+/** A backup that failed, or a weekly one that cannot run without the user. */
+export function BackupNotice(): ReactElement | null {
+  const navigation = useNavigation();
+  const { ledger, today } = useBook();
+  const { settings } = ledger;
+  const open = <PillButton label={t('safety.backup.open')} onPress={() => navigation.navigate('Backup')} />;
+
+  if (settings.backupFailed) {
+    return (
+      <Prompt {...t('safety.backup.failed', { returnObjects: true })}>
+        {open}
+        {!settings.backupOn && (
+          <PillButton
+            label={t('safety.backup.dismiss')}
+            look="plain"
+            onPress={() => void applyChange(updateSettings({ backupFailed: false }))}
+          />
+        )}
+      </Prompt>
+    );
+  }
+  const need = isBackupDue(settings, today) ? weeklyBackupNeeds(settings) : null;
+  return (
+    need && (
+      <Prompt title={t('safety.backup.due.title')} message={t(`safety.backup.due.${need}`)}>
+        {open}
+      </Prompt>
+    )
+  );
 }

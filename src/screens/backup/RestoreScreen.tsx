@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { PillButton } from '../../components/buttons/PillButton';
+import { Card } from '../../components/Card';
+import { NoteLine } from '../../components/messages/NoteLine';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Words } from '../../components/Words';
+import { t } from '../../locales';
+import type { ScreenProps } from '../../navigation/routes';
+import { PassphraseField } from './components/PassphraseField';
+import { WorkBar } from './components/WorkBar';
+import { useRestore } from './hooks/useRestore';
+
+export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
+  const { encrypted, progress, refusal, chooseFile, decrypt } = useRestore(navigation);
+  const [passphrase, setPassphrase] = useState('');
+  const submit = (): void => (passphrase ? decrypt(passphrase) : undefined);
+
+  const button = encrypted ? (
+    <PillButton label={t('safety.restore.decrypt')} disabled={!passphrase} onPress={submit} />
+  ) : (
+    <PillButton label={t('safety.restore.choose')} onPress={chooseFile} />
+  );
+
+  return (
+    <ScreenFrame
+      title={t('safety.restore.title')}
+      onBack={navigation.goBack}
+      footer={progress === null ? button : <WorkBar label={t('safety.restore.decrypting')} done={progress} />}
+    >
+      {encrypted ? (
+        <Card title={t('safety.restore.encrypted')}>
+          <PassphraseField
+            label={t('safety.backup.passphrase')}
+            error={refusal}
+            value={passphrase}
+            onChange={setPassphrase}
+            onSubmitEditing={submit}
+          />
+          <PillButton
+            label={t('safety.restore.chooseAnother')}
+            look="plain"
+            disabled={progress !== null}
+            onPress={chooseFile}
+          />
+        </Card>
+      ) : (
+        <Card>
+          <Words>{t('safety.restore.intro')}</Words>
+          {refusal ? (
+            <View accessible role="alert">
+              <NoteLine icon="alert-circle" tone="over" text={refusal} />
+            </View>
+          ) : null}
+        </Card>
+      )}
+    </ScreenFrame>
+  );
+}

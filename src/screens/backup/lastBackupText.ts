@@ -1,0 +1,6 @@
+import type { Settings } from '../../domain/ledger/records';
+import { t } from '../../locales';
+import { instantText } from '../../locales/instantText';
+
+export const lastBackupText = ({ lastBackupAt }: Settings): string =>
+  lastBackupAt ? t('safety.backup.last', { when: instantText(lastBackupAt) }) : t('safety.backup.never');

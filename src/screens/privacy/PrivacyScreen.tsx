@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { AnswerCard, Card } from '../../components/Card';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Words } from '../../components/Words';
+import { LIST_NAMES } from '../../domain/ledger/records';
+import { useBook } from '../../hooks/useBook';
+import { t } from '../../locales';
+import { instantText } from '../../locales/instantText';
+import type { ScreenProps } from '../../navigation/routes';
+
+const PLACE = Platform.OS === 'android' || Platform.OS === 'ios' ? Platform.OS : 'web';
+
+const Line = ({ label, value }: { label: string; value: string | number }): ReactElement => (
+  <Words>
+    {label}: <Words variant="strong">{value}</Words>
+  </Words>
+);
+
+export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
+  const { ledger } = useBook();
+  const { lastBackupAt, lastBackupFile } = ledger.settings;
+  return (
+    <ScreenFrame title={t('safety.privacy.title')} onBack={navigation.goBack}>
+      <AnswerCard>
+        <Words variant="display">{t('safety.privacy.network')}</Words>
+        <Words>{t('safety.privacy.noService')}</Words>
+        {__DEV__ && <Words tone="muted">{t('safety.privacy.development')}</Words>}
+      </AnswerCard>
+      <Card title={t('safety.privacy.stored')}>
+        {LIST_NAMES.map((name) => (
+          <Line key={name} label={t(`safety.privacy.lists.${name}`)} value={ledger[name].length} />
+        ))}
+        <Words variant="small" tone="muted">
+          {t('safety.privacy.alsoStored')}
+        </Words>
+      </Card>
+      <Card title={t('safety.privacy.where')}>
+        <Words>{t(`safety.privacy.places.${PLACE}`)}</Words>
+        <Words variant="strong">{t('safety.privacy.lostPhone')}</Words>
+      </Card>
+      <Card title={t('safety.privacy.leaves')}>
+        <Words>{t('safety.privacy.onlyBackups')}</Words>
+        <Line
+          label={t('safety.privacy.lastBackup')}
+          value={lastBackupAt ? instantText(lastBackupAt) : t('safety.privacy.none')}
+        />
+        {lastBackupFile ? <Line label={t('safety.privacy.lastFile')} value={lastBackupFile} /> : null}
+      </Card>
+    </ScreenFrame>
+  );
+}

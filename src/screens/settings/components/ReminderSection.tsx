@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../../components/Card';
+import { FieldBox } from '../../../components/forms/FieldBox';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { updateSettings } from '../../../domain/changes/settings';
+import { useBook } from '../../../hooks/useBook';
+import { t } from '../../../locales';
+import { applyChange } from '../../../stores/ledgerStore';
+import { switchReminders } from '../../../stores/reminderSync';
+import { TimeInput } from './TimeInput';
+
+export function ReminderSection(): ReactElement {
+  const { reminderOn, reminderTime } = useBook().ledger.settings;
+  const label = t('safety.reminders.time');
+  return (
+    <Card title={t('safety.reminders.title')}>
+      <SwitchRow
+        label={t('safety.reminders.toggle')}
+        hint={t('safety.reminders.hint')}
+        value={reminderOn}
+        onChange={(isOn) => void switchReminders(isOn)}
+      />
+      <FieldBox
+        label={label}
+        hint={reminderOn ? t('safety.reminders.timeHint', { time: reminderTime }) : undefined}
+      >
+        <TimeInput
+          label={label}
+          value={reminderTime}
+          onChange={(time) => void applyChange(updateSettings({ reminderTime: time }))}
+        />
+      </FieldBox>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Card } from '../../../components/Card';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { ListRow } from '../../../components/rows/ListRow';
+import { useBook } from '../../../hooks/useBook';
+import { t } from '../../../locales';
+import { switchLock } from '../../../stores/lockStore';
+import { lastBackupText } from '../../backup/lastBackupText';
+
+export function SafetySection(): ReactElement {
+  const navigation = useNavigation();
+  const { settings } = useBook().ledger;
+  return (
+    <Card title={t('settings.safety')}>
+      <SwitchRow
+        label={t('safety.lock.toggle')}
+        hint={t('safety.lock.hint')}
+        value={settings.lockOn}
+        onChange={(isOn) => void switchLock(isOn)}
+      />
+      <ListRow
+        icon="content-save-outline"
+        title={t('safety.backup.title')}
+        detail={settings.backupFailed ? t('safety.backup.failed.title') : lastBackupText(settings)}
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <ListRow
+        icon="backup-restore"
+        title={t('safety.restore.title')}
+        detail={t('safety.restore.hint')}
+        onPress={() => navigation.navigate('Restore')}
+      />
+      <ListRow
+        icon="shield-check-outline"
+        title={t('safety.privacy.title')}
+        detail={t('safety.privacy.hint')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,106 @@
+// Stand-ins for the Expo modules under src/device, so that the phone versions themselves run in tests.
+// They follow each library's source and cannot show that a real phone agrees: see docs/phone-checklist.md.
+import { Platform } from 'react-native';
+
+const fresh = () => ({
+  /** Notifications waiting to be shown, as `{ at, title, body }`. */
+  scheduled: [],
+  allowsNotifications: true,
+  /** 0 for no screen lock, 1 for a PIN only, 3 with biometrics. */
+  securityLevel: 1,
+  /** 'success' or an error code, or a promise of either. */
+  promptAnswer: 'success',
+  prompts: [],
+  isHiddenFromSwitcher: false,
+  /** The backup folder's files, by name. */
+  files: new Map(),
+  /** 'works', 'refuses' or 'keepsNothing'. */
+  folder: 'works',
+  /** What the folder picker gives, or a promise of it; null is a cancel. */
+  pickedFolder: 'file:///Documents/My%20backups/',
+  folderPicks: 0,
+  /** The bytes that the file picker gives; null is a cancel. */
+  pickedFile: null,
+  wasPickedFileDeleted: false,
+});
+
+export const phone = fresh();
+
+export const resetPhone = () => Object.assign(phone, fresh());
+
+/** Runs the tests of the enclosing `describe` down the app's Android paths. */
+export function onAndroid() {
+  let platform;
+  beforeEach(() => void (platform = jest.replaceProperty(Platform, 'OS', 'android')));
+  afterEach(() => platform.restore());
+}
+
+const permission = async () => ({ granted: phone.allowsNotifications });
+
+export const notifications = {
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationChannelAsync: async (_id, channel) => channel,
+  getPermissionsAsync: permission,
+  requestPermissionsAsync: permission,
+  cancelAllScheduledNotificationsAsync: async () => void (phone.scheduled = []),
+  async scheduleNotificationAsync({ content: { title, body }, trigger }) {
+    if (trigger.date <= Date.now()) throw new Error('time interval must be greater than 0');
+    phone.scheduled.push({ at: new Date(trigger.date), title, body });
+  },
+};
+
+export const localAuthentication = {
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: async () => phone.securityLevel,
+  async authenticateAsync({ promptMessage }) {
+    phone.prompts.push(promptMessage);
+    const answer = await phone.promptAnswer;
+    return answer === 'success' ? { success: true } : { success: false, error: answer };
+  },
+};
+
+const hide = (isHidden) => async () => void (phone.isHiddenFromSwitcher = isHidden);
+
+export const screenCapture = {
+  enableAppSwitcherProtectionAsync: hide(true),
+  disableAppSwitcherProtectionAsync: hide(false),
+  preventScreenCaptureAsync: hide(true),
+  allowScreenCaptureAsync: hide(false),
+};
+
+export const datePicker = {
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { dismiss: async () => false },
+};
+
+export class Directory {
+  static async pickDirectoryAsync() {
+    phone.folderPicks++;
+    const uri = await phone.pickedFolder;
+    if (!uri) throw Object.assign(new Error('cancelled by the user'), { code: 'ERR_PICKER_CANCELLED' });
+    return { uri };
+  }
+
+  createFile(name) {
+    if (phone.folder === 'refuses') throw new Error("Missing 'WRITE' permission for accessing the file.");
+    if (phone.files.has(name)) throw new Error('File already exists');
+    phone.files.set(name, new Uint8Array());
+    return {
+      write: (bytes) => phone.folder === 'works' && phone.files.set(name, bytes.slice()),
+      bytes: async () => phone.files.get(name),
+      delete: () => phone.files.delete(name),
+    };
+  }
+}
+
+export async function pickFileAsync() {
+  const bytes = phone.pickedFile;
+  const result = bytes && {
+    size: bytes.length,
+    bytes: async () => bytes,
+    delete: () => void (phone.wasPickedFileDeleted = true),
+  };
+  return { result, canceled: !result };
+}
