@@ -13,7 +13,7 @@ import type { Settings } from '../domain/ledger/records';
 import { t } from '../locales';
 import { applyChange, currentLedger } from './ledgerStore';
 import { asErrand } from './lockStore';
-import { showNotice } from './noticeStore';
+import { type Notice, showNotice } from './noticeStore';
 
 // The first screen is drawn before a due backup takes the thread.
 const WEEKLY_DELAY_MS = 1_000;
@@ -57,8 +57,8 @@ export async function switchWeeklyBackup(backupOn: boolean): Promise<void> {
   await applyChange(updateSettings({ backupOn }));
 }
 
-/** The new file's name, or null if there is none. A null passphrase gives a plain file. */
-async function backUp(folder: string, passphrase: string | null): Promise<string | null> {
+/** How it went, or null if another backup is running. A null passphrase gives a plain file. */
+async function backUp(folder: string, passphrase: string | null): Promise<Notice | null> {
   if (useBackupStore.getState().progress !== null) return null;
   setProgress(0);
   // The data may be erased while a slow backup runs.
@@ -74,13 +74,11 @@ async function backUp(folder: string, passphrase: string | null): Promise<string
       passphrase === null ? plain : await encryptBackup(plain, passphrase, getRandomBytes, setProgress);
     await backupFolder.write(folder, name, bytes);
     await record({ backupFailed: false, lastBackupAt: now, lastBackupFile: name });
-    return name;
+    return { text: t(`safety.backup.${backupFolder.hasFolders ? 'saved' : 'downloaded'}`, { name }) };
   } catch (error) {
     await record({ backupFailed: true });
-    if (error instanceof BackupRefusal) {
-      showNotice({ text: t('safety.backup.tooLarge', { megabytes: MAX_BACKUP_MEGABYTES }), isError: true });
-    }
-    return null;
+    const reason = error instanceof BackupRefusal ? 'tooLarge' : 'notSaved';
+    return { text: t(`safety.backup.${reason}`, { megabytes: MAX_BACKUP_MEGABYTES }), isError: true };
   } finally {
     setProgress(null);
   }
@@ -91,10 +89,9 @@ export async function backUpNow(passphrase: string | null): Promise<boolean> {
   const { backupFolderUri: known, backupFailed } = currentLedger().settings;
   const folder =
     known && !backupFailed && !backupFolder.mustChooseAgain(known) ? known : await chooseFolder();
-  const name = folder && (await backUp(folder, passphrase));
-  if (name)
-    showNotice({ text: t(`safety.backup.${backupFolder.hasFolders ? 'saved' : 'downloaded'}`, { name }) });
-  return Boolean(name);
+  const outcome = folder ? await backUp(folder, passphrase) : null;
+  if (outcome) showNotice(outcome);
+  return outcome !== null && !outcome.isError;
 }
 
 /** Runs a due backup that needs nothing from the user, on open and on resume, until the result is called. */

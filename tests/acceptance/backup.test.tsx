@@ -60,7 +60,7 @@ test('acceptance 10: a wrong passphrase shows an error and changes nothing', asy
 test("a restore says what it replaces, can be cancelled, and keeps this phone's settings", async () => {
   await launch(vet({ lockOn: true, reminderOn: true, reminderTime: '06:30' }));
   await chooseFile(fixture('v1-plain.json'));
-  sees(/has 6 debts and 4 bills, goals and paydays, in USD\. .* here now: 1 debt and 0 bills/);
+  sees(/has 6 debts and 4 other records, in USD\. .* here now: 1 debt and 0 other records/);
   await tap('Cancel');
   expect(names()).toEqual(['Vet']);
 
@@ -213,9 +213,12 @@ describe('on Android', () => {
       expect(settings()).toMatchObject({ lastBackupAt: LAST_WEEK, lastBackupFile: 'older.json' });
       expect([...phone.files]).toEqual(older);
 
+      await tap('Back up now', 'Run now');
+      sees('The backup could not be saved in that folder.');
+
       phone.folder = 'works';
-      await tap('Back up now', 'Run now', 'Back');
-      expect(phone.folderPicks).toBe(1);
+      await tap('Run now', 'Back');
+      expect(phone.folderPicks).toBe(2);
       doesNotSee('The last backup failed');
     },
   );

@@ -62,12 +62,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
     );
 
   return (
-    <ScreenFrame
-      title={t('safety.backup.title')}
-      onBack={navigation.goBack}
-      footer={footer}
-      scrollKey={progress === null && settings.backupFailed}
-    >
+    <ScreenFrame title={t('safety.backup.title')} onBack={navigation.goBack} footer={footer}>
       <AnswerCard>
         <Words variant="heading">{lastBackupText(settings)}</Words>
         {settings.backupFailed ? (

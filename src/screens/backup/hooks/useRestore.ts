@@ -10,6 +10,7 @@ import { t } from '../../../locales';
 import type { ScreenProps } from '../../../navigation/routes';
 import { currentLedger } from '../../../stores/ledgerStore';
 import { asErrand } from '../../../stores/lockStore';
+import { holdShares } from '../../../stores/shareStore';
 import { restoreAfterAsking } from '../../../stores/wholeLedger';
 
 interface Restoring {
@@ -39,6 +40,7 @@ export function useRestore(navigation: ScreenProps<'Restore'>['navigation']): Re
   async function attempt(read: () => Promise<Backup | null>): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
+    const releaseShares = holdShares();
     setRefusal(undefined);
     const backup = await read().catch((error: unknown) => setRefusal(refusalText(error)));
     setProgress(null);
@@ -47,6 +49,7 @@ export function useRestore(navigation: ScreenProps<'Restore'>['navigation']): Re
     if (backup && navigation.isFocused() && (await restoreAfterAsking(backup)) && hasTabs) {
       navigation.popTo('Tabs', { screen: 'Dashboard' });
     }
+    releaseShares();
     isBusy.current = false;
   }
 
