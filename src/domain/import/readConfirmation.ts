@@ -45,8 +45,13 @@ export function readConfirmation(text: string, context: ReadingContext): Confirm
     describedPlan(clues);
   const plan = withinLimits(terms, clues.currency ?? context.currency ?? 'USD');
   if (!isPlan(clues, folded, plan, lender)) return {};
+  // A lender named only in the small print makes no plan, but it is this plan's.
   return asConfirmation(
-    { ...partiesOf({ text: clues.text, cased, lender }, plan), ...plan, currency: finding(clues.currency) },
+    {
+      ...partiesOf({ text: clues.text, cased, lender: lender ?? findLender(folded) }, plan),
+      ...plan,
+      currency: finding(clues.currency),
+    },
     normal,
   );
 }

@@ -7,6 +7,7 @@ import {
   INCLUDED,
   NEGATIVE_SIGN,
   PAYMENT_AMOUNTS,
+  PAYMENT_COLUMN,
   PLAIN_AMOUNT,
   PLAN_FEE,
   WAIVED,
@@ -22,8 +23,19 @@ export interface AmountMention extends Span {
 
 const CAPTION = /^\n([a-z]+(?: [a-zD_]+){0,2})(?=\n|$)/;
 
+const PART_OF_PAYMENT: AmountRole[] = ['fee', 'financed', 'unlabelled'];
+
+const isInDatedRow = (text: string, { start, end }: Span): boolean =>
+  /D[^\n]*$/.test(textBefore(text, start, 80)) || /^[^\n]*D/.test(text.slice(end, end + 80));
+
 function amountRole(text: string, amount: Span, label: Label): AmountRole {
   const role = roleOf(label, AMOUNT_WORDS) ?? 'unlabelled';
+  if (label.heading && isInDatedRow(text, amount)) {
+    // In a schedule's table one column is the payment, and the others are its parts.
+    if (PAYMENT_COLUMN.test(label.heading)) return 'payment';
+    const isBesideOthers = /^\tA/.test(text.slice(amount.end, amount.end + 2));
+    if (PART_OF_PAYMENT.includes(role) && isBesideOthers) return 'billLine';
+  }
   if (label.headsList && !PAYMENT_AMOUNTS.includes(role) && /D/.test(label.before + label.after))
     return 'unlabelled';
   if (role.startsWith('fee')) {

@@ -24,6 +24,8 @@ export interface DateMeaning {
 }
 
 const HEADER_REACH = 200;
+// One amount, and then another line that starts with a date.
+const STARTS_A_LIST = /^[^AD]{0,30}A[^AD]{0,30}\nD/;
 
 /** The date in a forwarded mail's header, or in "On …, Klarna wrote:". */
 export function isMailDate(text: string, { start, end }: Span): boolean {
@@ -42,6 +44,7 @@ export function isDateline(text: string, date: Span & DateMeaning): boolean {
   const cell = /[^\n\t]*$/.exec(textBefore(text, date.start, 40))![0];
   if (DATELINE.test(textBefore(text, date.start, 10)))
     return date.role === 'unlabelled' || date.role === 'due';
+  if (STARTS_A_LIST.test(text.slice(date.end, date.end + HEADER_REACH))) return false;
   return date.role === 'unlabelled' && (cell === '' || /^,? (?:at )?\d\d?:\d\d/.test(after));
 }
 

@@ -1,5 +1,6 @@
-import type { Day } from '../../dates/day';
+import { type Day, daysBetween } from '../../dates/day';
 import { nthDate } from '../../dates/repeat';
+import { LATEST_DAY } from '../../limits';
 import type { Guess, ReadingContext } from '../confirmation';
 import type { Label } from '../text/labels';
 import { byStart, type Span } from '../text/spans';
@@ -25,19 +26,25 @@ const isWritten = (date: FoundDate): date is WrittenDate => 'month' in date;
 const isNow = (date: FoundDate): boolean =>
   !isWritten(date) && 'days' in date.offset && date.offset.days === 0;
 
-function restates(text: string, previous: FoundDate, date: FoundDate): boolean {
-  if (isWritten(previous) === isWritten(date)) return false;
+function restates(text: string, previous: FoundDate, date: FoundDate, today: Day): boolean {
+  const [written, other] = isWritten(date) ? [date, previous] : [previous, date];
+  if (!isWritten(written) || isWritten(other)) return false;
+  const isAhead = [true, false].every(
+    (isMonthFirst) => daysBetween(today, dayOf(written, isMonthFirst, { today }) ?? LATEST_DAY) > 1,
+  );
+  if (isNow(other) && isAhead) return false;
   const gap = text.slice(previous.end, date.start);
-  const isList = gap === ', ' && /^,? (?:and |y |e )?D/.test(text.slice(date.end, date.end + 8));
+  const isList =
+    /^(?:, |\t| - )$/.test(gap) && /^,?[ \t](?:and |y |e |- )?D/.test(text.slice(date.end, date.end + 8));
   return !isList && /^,? ?[(-]? ?(?:on |by |el |em )?$|^\t$/.test(gap);
 }
 
 /** "Today, 3 March" and "in 30 days (2 April)" are one date each: the written one. */
-function withoutRestatements(text: string, dates: FoundDate[]): FoundDate[] {
+function withoutRestatements(text: string, dates: FoundDate[], today: Day): FoundDate[] {
   const kept: FoundDate[] = [];
   for (const date of dates) {
     const previous = kept.at(-1);
-    if (previous && restates(text, previous, date)) {
+    if (previous && restates(text, previous, date, today)) {
       const written = isWritten(date) ? date : previous;
       kept[kept.length - 1] = {
         ...written,
@@ -110,7 +117,7 @@ export function readDates(
   labelOf: LabelOf,
   context: ReadingContext,
 ): { dates: DateMention[]; writtenOn: Day } {
-  const dates = withoutRestatements(text, [...found].sort(byStart));
+  const dates = withoutRestatements(text, [...found].sort(byStart), context.today);
   const written = resolveWritten(text, dates.filter(isWritten), labelOf, context);
   const today = writtenToday(written, dates.find(isNow)?.start ?? 0, context.today);
   const checkout = written.find(({ role, day }) => role === 'purchase' && day <= context.today) ?? today;

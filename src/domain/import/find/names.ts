@@ -3,7 +3,7 @@ import { allMatches, pattern } from '../text/phrases';
 import { type Span, spanOf, textBefore } from '../text/spans';
 import {
   AFTER_SENDER,
-  ANY_NAME,
+  BEFORE_FINANCIAL_NAME,
   BEFORE_LENDER,
   BEFORE_LENDER_PERHAPS,
   BEFORE_SHOP,
@@ -47,7 +47,10 @@ function nameAt({ text, cased, lender }: NamedText, start: number): Name | undef
     if (JOINER.test(word)) {
       if (at === start && !isCapitalised) break;
     } else {
-      const isOtherWord = OTHER_WORD.test(bare) || (at > start && bare === lender?.name.toLowerCase());
+      const endsBrand =
+        at > start && bare === 'pay' && !/^ (?:in|later|over|monthly)/.test(text.slice(at + 3, at + 12));
+      const isOtherWord =
+        (OTHER_WORD.test(bare) && !endsBrand) || (at > start && bare === lender?.name.toLowerCase());
       if (!isCapitalised || isOtherWord) break;
       end = at + bare.length;
     }
@@ -123,7 +126,8 @@ const isFinancial = ({ name }: Name): boolean =>
 export function findNames(named: NamedText): { shop?: Name; sender?: Name } {
   const financier = named.lender
     ? undefined
-    : (introduced(named, [ANY_NAME], isFinancial) ?? introduced(named, [BEFORE_LENDER], () => true));
+    : (introduced(named, [BEFORE_FINANCIAL_NAME], isFinancial) ??
+      introduced(named, [BEFORE_LENDER], () => true));
   const isShop = (name: Name): boolean => !isFinancial(name) && name.name !== financier?.name;
   const head = nameAtHead(named);
   const shop =

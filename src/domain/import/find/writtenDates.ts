@@ -16,52 +16,63 @@ export interface WrittenDate extends Span {
 const MONTH = `(${anyKeyOf(MONTHS)})(?![a-z])`;
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|\.?o)?`;
 const FULL_YEAR = String.raw`\.?,? ?(?:del? )?(20\d\d)(?!\d)`;
-const SHORT_YEAR = String.raw`(?:[-/]| '?|(?<=[a-z]))(\d\d)(?![\d:a-z]|,? 20\d\d| ${anyKeyOf(MONTHS)}\b)`;
+const SHORT_YEAR = String.raw`(?:[-/]| '?|(?<=[a-z]))(\d\d)(?![\da-z]|:\d|,? 20\d\d| ${anyKeyOf(MONTHS)}\b)`;
 
 const YEAR_FIRST = /\b(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?!\d)/;
 const ALL_FIGURES = /(?<![\d/.-])\b(\d\d?)(?:([-/.])(\d\d?)\2(20\d\d|\d\d)|\/(\d\d?))(?![\d/]|[.-]\d)/;
 const DAY_FIRST = pattern`\b${DAY}(?: of | de | day of |[-/ ]|\. |(?<=\n\d\d?)\n)?${MONTH}(?:[-/]?${FULL_YEAR}|${SHORT_YEAR})?`;
-const MONTH_FIRST = pattern`\b${MONTH}\.?(?:[ -]|\n(?=\d\d?[\n,]))?(?:the )?${DAY}(?![\d:a-z])(?:-?${FULL_YEAR})?`;
+const MONTH_FIRST = pattern`\b${MONTH}\.?(?:[ -]|\n(?=\d\d?[\n,]))?(?:the )?${DAY}(?![\da-z]|:\d| (?:de )?${anyKeyOf(MONTHS)}\b(?!\.? ?\d\d?\b))(?:-?(?:\.?,? ?(?:del? )?(?=20\d\d)|,? ')(20\d\d|\d\d)(?!\d))?`;
 const IN_WORDS = pattern`\b(first|second|third|primero|primeiro) (?:of|de) ${MONTH}(?:${FULL_YEAR})?`;
 const WITH_MONTH_NAME = pattern`${DAY_FIRST.source}|${MONTH_FIRST.source}|${IN_WORDS.source}`;
 const STARTING_MONTH = pattern`\b(${STARTING} (?:in |en |em )?)${MONTH}(?:${FULL_YEAR})?`;
 const ANY_MONTH = pattern`\b${MONTH}`;
 const MONTH_LIST = pattern`^(?:(?:,|,? (?:and|&|y|e)) ${MONTH}(?!\.? ?\d\d?\b))+`;
 const WEEKDAY_BEFORE = pattern`\b(${anyKeyOf(WEEKDAYS)})\.?,?\s(?:the )?$`;
-const PAYMENT_NUMBER_BEFORE = pattern`(?:${PAYMENT}|${ORDINAL} of|\d of) #?$`;
+const PAYMENT_NUMBER_BEFORE = pattern`(?:${PAYMENT}|${ORDINAL} of|\d of) #?$|#$`;
 // Months that are also English words: "2 out of 4", "1 set of", "payment 2 may be".
 const NOT_A_MONTH = /^\d+ (?:out of|set (?:of|up)|may (?:be|apply|take|not|vary))\b/;
 const YEARS_AHEAD = 6;
 
 const fullYear = (digits?: string): number | undefined => (digits ? (+digits % 100) + 2000 : undefined);
 
+/** "2 May 27" read the other way: a row's number, then May 27. */
+function afterRowNumber(text: string, match: RegExpExecArray): WrittenDate | undefined {
+  const number = /^\d\d?\.? (?=[a-z])/.exec(match[0])?.[0];
+  const start = match.index + (number?.length ?? 0);
+  const other = number && !match[3] ? MONTH_FIRST.exec(text.slice(start, start + 30)) : null;
+  return other?.index === 0 ? monthFirst(other.slice(1), { start, end: start + other[0].length }) : undefined;
+}
+
+const monthFirst = ([month, day, year]: (string | undefined)[], span: Span): WrittenDate => ({
+  ...span,
+  month: MONTHS.get(month!)!,
+  day: +day!,
+  year: fullYear(year),
+});
+
 function withMonthNames(text: string, thisYear: number): WrittenDate[] {
-  return allMatches(WITH_MONTH_NAME, text).flatMap((match): WrittenDate[] => {
+  const matches = allMatches(WITH_MONTH_NAME, text);
+  const areRowsNumbered = matches.some(
+    (match, index) =>
+      match[1] === '2' && matches[index - 1]?.[1] === '1' && match[4] !== matches[index - 1]![4],
+  );
+  return matches.flatMap((match): WrittenDate[] => {
     const span = spanOf(match);
-    const [, day, month, year, shortYear, month2, day2, year2, dayWord, month3, year3] = match;
-    if (month2) return [{ ...span, month: MONTHS.get(month2)!, day: +day2!, year: fullYear(year2) }];
-    if (month3)
-      return [{ ...span, month: MONTHS.get(month3)!, day: ordinalOf(dayWord!), year: fullYear(year3) }];
+    const [, day, month, year, shortYear, monthAhead, , , dayWord, monthAfterWord, yearAfterWord] = match;
+    if (monthAhead) return [monthFirst(match.slice(5), span)];
+    if (dayWord) return [monthFirst([monthAfterWord, String(ordinalOf(dayWord)), yearAfterWord], span)];
     if (NOT_A_MONTH.test(text.slice(span.start, span.end + 8))) return [];
 
-    // In "Payment 2 May 7" the first figure numbers the row.
-    const monthStart = span.start + match[0].indexOf(month!);
-    const other =
-      text[monthStart - 1] === ' ' && !year
-        ? MONTH_FIRST.exec(text.slice(monthStart, monthStart + 24))
-        : null;
     const yearsAhead = (fullYear(shortYear) ?? Infinity) - thisYear;
     const isRowNumber =
+      areRowsNumbered ||
+      /^\d+\./.test(match[0]) ||
       yearsAhead < -1 ||
       yearsAhead > YEARS_AHEAD ||
       PAYMENT_NUMBER_BEFORE.test(textBefore(text, span.start, 16));
-    if (other?.index === 0 && isRowNumber && /^\d+\.? $/.test(text.slice(span.start, monthStart))) {
-      const end = monthStart + other[0].length;
-      return [
-        { start: monthStart, end, month: MONTHS.get(month!)!, day: +other[2]!, year: fullYear(other[3]) },
-      ];
-    }
-    return [{ ...span, month: MONTHS.get(month!)!, day: +day!, year: fullYear(year ?? shortYear) }];
+    return [
+      (isRowNumber && afterRowNumber(text, match)) || monthFirst([month, day, year ?? shortYear], span),
+    ];
   });
 }
 

@@ -47,7 +47,11 @@ export function billOf(facts: Facts): Bill {
   const principals =
     (['financed', 'total', 'price'] as const).map(largestFirst).find((found) => found.length > 0) ?? [];
   const interestCents = largestFirst('interest')[0]?.cents ?? 0;
-  const oneOffFees = amountsAs(facts, 'fee');
+  const feeOnEachCents = largestFirst('feeOnEach')[0]?.cents ?? 0;
+  // "Total fees" restates the fee on each payment.
+  const oneOffFees = amountsAs(facts, 'fee').filter(
+    ({ cents }) => !feeOnEachCents || cents % feeOnEachCents !== 0,
+  );
   const deductions = amountsAs(facts, 'deduction');
   const rate = facts.percentages.find(({ isRate }) => isRate);
   return {
@@ -57,7 +61,7 @@ export function billOf(facts: Facts): Bill {
     balance: largestFirst('remaining')[0],
     oneOffFees,
     oneOffFeeCents: centsOf(oneOffFees),
-    feeOnEachCents: largestFirst('feeOnEach')[0]?.cents ?? 0,
+    feeOnEachCents,
     interestCents,
     deductions: deductions.length > 0 ? [centsOf(deductions), deductions.at(-1)!.cents] : [],
     paidCents: largestFirst('paid')[0]?.cents ?? 0,

@@ -1,7 +1,8 @@
 import type { AmountMention } from '../find/amountRoles';
 import { amountsAs, type Facts } from '../find/facts';
 import type { CountMention } from '../find/terms';
-import type { CountKind } from '../words/terms';
+import { PAYMENT_AMOUNTS } from '../words/amounts';
+import { type CountKind, FOLLOWS_ON } from '../words/terms';
 import { type Bill, billOf } from './bill';
 import { findRows, type Row } from './rows';
 
@@ -16,6 +17,8 @@ export interface Clues extends Facts {
   /** How many payments the text says are made. */
   paidCount?: number;
 }
+
+const NEARBY = 50;
 
 export const countsAs = ({ counts }: Facts, ...kinds: CountKind[]): CountMention[] =>
   counts.filter(({ kind, count }) => kinds.includes(kind) && count > 0);
@@ -39,6 +42,15 @@ function onlyPaid(facts: Facts, rows: Row[], paidCount = 1): AmountMention | und
   return others.length === 0 && paidCount === 1 && !isLater ? paid : undefined;
 }
 
+/** The $68 of "one payment of $68, followed by 9 of $66". */
+function beforeTheRest(facts: Facts): AmountMention | undefined {
+  const rest = countsAs(facts, 'more').find(({ start, end }) =>
+    FOLLOWS_ON.test(facts.text.slice(start, end)),
+  );
+  const amount = rest && facts.amounts.findLast(({ end }) => end <= rest.start && rest.start - end < NEARBY);
+  return amount && amount.role !== 'each' && PAYMENT_AMOUNTS.includes(amount.role) ? amount : undefined;
+}
+
 export function cluesFrom(facts: Facts): Clues {
   const rows = findRows(facts);
   const checkoutRow = checkoutRowOf(facts, rows);
@@ -48,6 +60,7 @@ export function cluesFrom(facts: Facts): Clues {
     checkoutRow?.amount ??
     amountsAs(facts, 'first')[0] ??
     rows.find((row) => isFirstPayment(row) && row.amount?.role !== 'each')?.amount ??
+    beforeTheRest(facts) ??
     onlyPaid(facts, rows, paidCount);
   return { ...facts, rows, bill: billOf(facts), checkoutRow, opening, paidCount };
 }

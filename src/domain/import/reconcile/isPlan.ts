@@ -58,14 +58,14 @@ function isUndone({ clues: { text }, plan, confirmedAt }: Reading): boolean {
 /** An offer has no dates of its own: at most "today". */
 function isAdvert({ clues, folded, plan, confirmedAt }: Reading): boolean {
   if (confirmedAt !== undefined) return false;
-  const isDated =
-    plan.firstDate &&
-    clues.dates.some(
-      ({ form, role, isSettled }) => role !== 'unrelated' && (form === 'written' || isSettled),
-    );
-  return isDated
-    ? !plan.amountCents && ADVERTISES.test(folded)
-    : !plan.amountCents || ADVERTISES.test(folded);
+  const isDated = clues.rows.some(
+    ({ date, amount }) =>
+      date.isSettled || (date.form === 'written' && (amount || date === plan.firstDate?.from[0])),
+  );
+  const isOffer = ADVERTISES.test(folded);
+  return isDated || (plan.promoEndDate && plan.firstDate)
+    ? isOffer && !plan.amountCents
+    : isOffer || !plan.amountCents;
 }
 
 /** A reminder or a receipt for one payment of a plan that began earlier. */

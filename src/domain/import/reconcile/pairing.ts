@@ -1,7 +1,7 @@
 import type { AmountMention } from '../find/amountRoles';
 import type { DateMention } from '../find/dates';
 import { SENTENCE_END } from '../text/sentences';
-import { PAYMENT_AMOUNTS } from '../words/amounts';
+import { type AmountRole, PAYMENT_AMOUNTS } from '../words/amounts';
 import { BETWEEN_ROWS, LIST_CONJUNCTION, PAYMENT_DATES, STATUS_LINE } from '../words/dates';
 
 export type Figure = DateMention | AmountMention;
@@ -9,8 +9,21 @@ export type Pairs = Map<DateMention, AmountMention>;
 
 const WIDEST_GAP = 70;
 const MOST_COLUMNS = 6;
+const CLOSE_GAP = 8;
+const TOTALS: AmountRole[] = ['total', 'repayable', 'financed'];
+const ODD_CENTS = 12;
 const PAIR_WORTH = 12;
-const COSTS = { character: 0.05, lineBreak: 3, column: 0.5, conjunction: 3, rowNumber: 1, sentenceEnd: 9 };
+// Finding a date for every typical payment matters more than any distance.
+const TYPICAL_WORTH = 1_000;
+const COSTS = {
+  character: 0.05,
+  lineBreak: 3,
+  column: 0.5,
+  conjunction: 3,
+  rowNumber: 1,
+  otherLabel: 100,
+  sentenceEnd: 9,
+};
 const EVERY_STATUS_LINE = new RegExp(STATUS_LINE.source, 'g');
 
 export const isDate = (figure: Figure): figure is DateMention => 'day' in figure;
@@ -22,11 +35,12 @@ function labelsAgree(date: DateMention, amount: AmountMention): boolean {
   return PAYMENT_DATES.includes(date.role) && PAYMENT_AMOUNTS.includes(amount.role);
 }
 
-/** A list's heading ("Remaining:", "Order confirmed:") passes for the label of its first date or amount. */
+/** A list's heading ("Remaining:", "Order confirmed") passes for the label of its first date or amount. */
 function opensList(date: DateMention, amount: AmountMention, gap: string): boolean {
-  const isOnePayment =
-    PAYMENT_DATES.includes(date.role) || (date.role === 'purchase' && PAYMENT_AMOUNTS.includes(amount.role));
-  return isOnePayment && /^[^\n]{1,8}$/.test(gap);
+  const isPurchaseDay = date.role === 'purchase' && PAYMENT_AMOUNTS.includes(amount.role);
+  return (
+    gap.length <= CLOSE_GAP && (isPurchaseDay || (PAYMENT_DATES.includes(date.role) && !gap.includes('\n')))
+  );
 }
 
 function distanceOf(gap: string): number {
@@ -42,36 +56,52 @@ function distanceOf(gap: string): number {
 }
 
 /** How likely two neighbours are to be one payment; 0 when they cannot be. */
-function affinity(text: string, left: Figure, right: Figure, repeated: Set<number>): number {
+function affinity(text: string, left: Figure, right: Figure, typical: Set<number>): number {
   const [date, amount] = isDate(left) ? [left, right] : [right, left];
   if (!isDate(date) || isDate(amount) || right.start - left.end > WIDEST_GAP) return 0;
   const gap = text.slice(left.end, right.start).replace(EVERY_STATUS_LINE, '');
-  const isRepeated = repeated.has(amount.cents);
-  if (!labelsAgree(date, amount) && !(isRepeated && opensList(date, amount, gap))) return 0;
+  const isTypical = typical.has(amount.cents);
+  const agree = labelsAgree(date, amount);
+  if (!agree && !(isTypical && opensList(date, amount, gap))) return 0;
   // "Your payment is $30. It is due on 3 May" is one payment; a date and the next sentence's amount are not.
   if ((date === left || amount.role === 'unlabelled') && SENTENCE_END.test(gap)) return 0;
-  return Math.max(0, PAIR_WORTH - distanceOf(gap) + (isRepeated ? 1 : 0));
+  const closeness = PAIR_WORTH - distanceOf(gap);
+  return closeness > 0 ? closeness + (isTypical ? TYPICAL_WORTH : 0) - (agree ? 0 : COSTS.otherLabel) : 0;
 }
 
-/** The values that occur twice or more, at least once as a payment. */
-function repeatedPayments(figures: Figure[]): Set<number> {
-  const amounts = figures.filter((figure): figure is AmountMention => !isDate(figure));
-  const times = new Map<number, number>();
-  for (const { cents } of amounts) times.set(cents, (times.get(cents) ?? 0) + 1);
-  const payments = amounts.filter(
-    ({ role, cents }) => PAYMENT_AMOUNTS.includes(role) && times.get(cents)! > 1,
+/** The values that a payment has and, give or take the odd cents, another amount too. */
+function typicalPayments(figures: Figure[]): Set<number> {
+  const amounts = figures
+    .filter((figure): figure is AmountMention => !isDate(figure) && figure.cents > 0)
+    .sort((a, b) => a.cents - b.cents);
+  const isTypical = ({ role, cents }: AmountMention, index: number): boolean =>
+    PAYMENT_AMOUNTS.includes(role) &&
+    [amounts[index - 1], amounts[index + 1]].some(
+      (other) => other && !TOTALS.includes(other.role) && Math.abs(other.cents - cents) < ODD_CENTS,
+    );
+  return new Set(amounts.filter(isTypical).map(({ cents }) => cents));
+}
+
+/** Each figure's affinity to the one before. A figure with a partner on its own line takes none from another. */
+function affinities(text: string, figures: Figure[]): number[] {
+  const typical = typicalPayments(figures);
+  const links = figures.map((figure, index) => {
+    const left = figures[index - 1];
+    const worth = left ? affinity(text, left, figure, typical) : 0;
+    return { worth, isOnOneLine: worth > 0 && !text.slice(left!.end, figure.start).includes('\n') };
+  });
+  return links.map(({ worth, isOnOneLine }, index) =>
+    !isOnOneLine && (links[index - 1]?.isOnOneLine || links[index + 1]?.isOnOneLine) ? 0 : worth,
   );
-  return new Set(payments.map(({ cents }) => cents));
 }
 
 /** Pairs neighbours so that the affinities have the greatest sum. That settles which side a list's amounts are on. */
 export function pairNeighbours(text: string, figures: Figure[]): Pairs {
-  const repeated = repeatedPayments(figures);
+  const worths = affinities(text, figures);
   // The greatest sum for the first so many figures.
   const best = [0, 0];
   for (let index = 1; index < figures.length; index++) {
-    const paired = best[index - 1]! + affinity(text, figures[index - 1]!, figures[index]!, repeated);
-    best.push(Math.max(best[index]!, paired));
+    best.push(Math.max(best[index]!, best[index - 1]! + worths[index]!));
   }
   const pairs: Pairs = new Map();
   for (let index = figures.length - 1; index > 0; index--) {

@@ -27,9 +27,9 @@ function runsOf(text: string, figures: Figure[]): Figure[][] {
 
 export function findRows({ text, dates, amounts }: Facts): Row[] {
   // Principal, interest and fee columns may stand between a date and its payment.
-  const inTheWay = amounts.filter(
-    ({ role, start }) => PAYMENT_AMOUNTS.includes(role) || text[start - 1] !== '\t',
-  );
+  const isOtherColumn = (amount: AmountMention): boolean =>
+    text[amount.start - 1] === '\t' && !PAYMENT_AMOUNTS.includes(amount.role);
+  const inTheWay = amounts.filter((amount) => !isOtherColumn(amount));
   const figures = [...dates, ...inTheWay].sort(byStart);
   const runs = runsOf(text, figures);
   const listed = new Set(runs.filter((run) => run.length > 1).flat());

@@ -89,6 +89,18 @@ function provenBy(bill: Bill, sum: Sum, source: AmountMention): CheckedTotal | u
   return undefined;
 }
 
+/** Nothing but a deposit or a one-off fee comes on top of a figure that is called all there is to pay. */
+function agreesWithRepayable(
+  { repayable }: Bill,
+  sum: Sum,
+  { cents = 0, addToFirst }: CheckedTotal,
+): boolean {
+  return (
+    !repayable ||
+    [0, sum.upFrontCents, addToFirst].some((extra) => isRounding(cents, repayable.cents + extra, sum.count))
+  );
+}
+
 function proven(bill: Bill, sum: Sum): CheckedTotal | undefined {
   // Payments that fall short of the price are not borne out by some lesser figure, such as the balance.
   const isShort =
@@ -102,7 +114,7 @@ function proven(bill: Bill, sum: Sum): CheckedTotal | undefined {
     )
       continue;
     const found = provenBy(bill, sum, source);
-    if (found && found.proof > (best?.proof ?? 0)) best = found;
+    if (found && agreesWithRepayable(bill, sum, found) && found.proof > (best?.proof ?? 0)) best = found;
   }
   return best;
 }

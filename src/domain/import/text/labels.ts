@@ -9,6 +9,8 @@ export interface Label {
   after: string;
   /** The words are on a line above, and the figure shares its own with another: they may head a whole list. */
   headsList?: boolean;
+  /** The heading of its column. */
+  heading?: string;
 }
 
 /** The phrases that give a figure a role: anywhere in the words before it, or right after it. */
@@ -20,7 +22,10 @@ export interface RoleWords<Role> {
 
 const REACH = 110;
 const LINES_ABOVE = 3;
-const CLAUSE_BREAK = /[,;(+\t]| - | (?:and|then|plus|with|y|e|mas|mais|luego) /;
+const CLAUSE_BREAK = /[,;(+=\t]| - | (?:and|then|plus|with|y|e|mas|mais|luego) /;
+// Amounts with their labels after them: "$50 paid   $150 owing".
+const CAPTIONED = /^(?:A_* [a-z ]+(?:\tA_* [a-z ]+)+|A_*\t[a-z ]+)$/;
+const CAPTION = /A_*\s([a-z ]+)/;
 const EVERY_FILLER = new RegExp(FILLER.source, 'g');
 const EVERY_QUALIFIER = new RegExp(QUALIFIER.source, 'g');
 const END_OF_AFTER = pattern`${SENTENCE_END.source}|\n`;
@@ -35,6 +40,9 @@ export function columnHeadings(text: string): Map<number, string> {
   for (const line of text.split('\n')) {
     const cells = line.split('\t');
     if (!/[A-Z\d]/.test(line)) header = cells;
+    else if (CAPTIONED.test(line))
+      for (const { index, 1: caption } of allMatches(CAPTION, line))
+        headings.set(lineStart + index, caption!);
     else if (cells.length !== header.length || cells.length < 2) header = [];
     // Two columns are more often "label, value" than a table.
     else if (cells.length > 2 || saysNothing(line)) {
@@ -61,7 +69,9 @@ function wordsBefore(text: string, start: number, mark: Mark): string {
   let from = lastSentenceStart(window);
   for (
     let lines = 0;
-    lines < LINES_ABOVE && window[from - 1] === '\n' && saysNothing(window.slice(from));
+    lines < LINES_ABOVE &&
+    /[^.!?]\n$|^\n$/.test(textBefore(window, from, 2)) &&
+    saysNothing(window.slice(from));
     lines++
   ) {
     from = lastSentenceStart(window.slice(0, from - 1));
@@ -76,9 +86,9 @@ export function labeller(text: string): (figure: Span, mark: Mark) => Label {
     const after = text.slice(end, end + REACH / 2).split(END_OF_AFTER, 1)[0]!;
     const before = wordsBefore(text, start, mark);
     const heading = headings.get(start);
-    if (heading !== undefined && !saysNothing(heading)) return { before: heading, after };
+    if (heading !== undefined && !saysNothing(heading)) return { before: heading, after, heading };
     const ownLine = before.lastIndexOf('\n');
-    return { before, after, headsList: ownLine >= 0 && /[AD]/.test(before.slice(ownLine) + after) };
+    return { before, after, heading, headsList: ownLine >= 0 && /[AD]/.test(before.slice(ownLine) + after) };
   };
 }
 

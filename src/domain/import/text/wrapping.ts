@@ -6,6 +6,7 @@ const LONG_WORD = 12;
 const NEVER_WRAPS =
   /\t|(?<!\b(?:jan|feb|aug|sept?|oct|nov|dec|rs))[.!?:]$|^(?:from|to|date|sent|subject|de|para|asunto|assunto):/;
 const STARTS_AN_ITEM = /^[a-z ]{1,25}:|^- /;
+const ENDS_A_ROW = /\d[.,]\d\d(?: ?€)?(?: [a-z]+)?$(?<! (?:on|in|at|to|for|and|is|each|every|per|due))/;
 const ENDS_MID_PHRASE = pattern`(?:,| ${anyOf`
   of, the, a, an, and, on, in, at, to, for, from, with, by, is, are, be, will, your, every, then, into, first
   de, del, el, la, en, y, em, e, do, da, cada
@@ -17,7 +18,7 @@ function isWrapped(line: string, next: string, continuesInLowerCase: boolean, wi
   if (line.length < LINE_LENGTHS.shortest || isTooLong || next.includes('\t') || NEVER_WRAPS.test(line))
     return false;
   if (continuesInLowerCase) return true;
-  if (STARTS_AN_ITEM.test(next)) return false;
+  if (STARTS_AN_ITEM.test(next) || ENDS_A_ROW.test(line)) return false;
   if (ENDS_MID_PHRASE.test(line.slice(-8))) return true;
   const isFull = line.length + 1 + next.split(' ', 1)[0]!.length > width;
   return isFull && (next.length > width - LONG_WORD || /[a-z\d)%][.!](?: |$)/.test(next));

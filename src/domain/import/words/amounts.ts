@@ -60,7 +60,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
   {
     role: 'unrelated',
     before: phrases`
-      ${LIMIT}, ${REWARD}, up to, capped at, max(?:imum)?, min(?:imum)?\.?(?: [a-zI_]+){0,3}, more than, less than, rrp, hasta, ate, minimo
+      ${LIMIT}, ${REWARD}, up to, capped at, max(?:imum)?, min(?:imum)?\.?(?: [a-zI_]+){0,3}, more than, less than, (?:over|above|under)(?= $), rrp, hasta, ate, minimo
       (?:late|missed|overdue|returned|dishonou?r|default|nsf|bounce|annual|cancell?ation|foreclosure|prepayment)(?: payment)? (?:fees?|charges?), penalty
       (?:may|can) (?:[a-z]+ ){1,4}(?:fee|charge), (?:new|previous|statement|account|card|opening) balance, membership, subscription
       authori[sz]ation(?: hold)?, hold(?: of| for)?, card was created for, (?:deferred|accrued) interest(?: charges?)?, interest accrued, mora, recargo
@@ -73,7 +73,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
   {
     role: 'feeOnEach',
     before: phrases`${INTERVAL} (?:[a-z-]+ ){0,2}${FEE}, ${FEE} (?:per|on each|por) ${PAYMENT}`,
-    after: following`${INTERVAL} (?:[a-z-]+ ){0,2}${FEE}, (?:[a-z]+ )?${FEE} (?:${INTERVAL}|(?:per|on each|on every|with each|added to each) ${PAYMENT}), per.${PAYMENT} ${FEE}`,
+    after: following`(?:[a-z]+ )?${INTERVAL} (?:[a-z-]+ ){0,2}${FEE}, (?:[a-z]+ )?${FEE} (?:${INTERVAL}|(?:per|on each|on every|with each|added to each) ${PAYMENT}), per.${PAYMENT} ${FEE}`,
   },
   {
     role: 'billLine',
@@ -172,7 +172,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
       (?:purchase|order|transaction|txn|booking|basket|cart|invoice|bill|treatment|original)(?: amount| value| price| of| for(?= $)|(?=[: \t\n]*$)), price, cost, spent, spend of, worth
       paid of, (?:out )?of(?<=^ of)(?= $), (?:compra|pedido)(?: [a-z]+)? (?:de|por)(?= $), (?:valor|importe|monto) d[aeo]l? (?:la |tu )?(?:compra|pedido), no valor de, precio, preco
     `,
-    after: following`(?:[a-z&'-]+ ){0,4}?(?:order|purchase|booking|spend|transaction|txn), (?:spent )?at(?! ${PERCENT}), (?:is |was |has been )?(?:split|spread|divided), (?:in|into|over|em|en) ${NUMBER}(?! (?:day|week))`,
+    after: following`(?:[a-z&'-]+ ){0,4}?(?:order|purchase|booking|spend|charge|transaction|txn), (?:spent )?at(?! ${PERCENT}), (?:is |was |has been )?(?:split|spread|divided), (?:in|into|over|em|en) ${NUMBER}(?! (?:day|week))`,
   },
 ];
 
@@ -188,3 +188,4 @@ export const FEE_LINE = /\bfees?(?: \([^)]*\))?[:\s]+$/;
 export const WAIVED = phrases`late, miss(?:ed|ing)?, returned, fail(?:s|ed)?, declined, overdue, past due, bounced?, dishonou?red, if, may, might, (?:can|to) (?:reschedule|move|change|reactivate), cancel[a-z]*, early, your bank, waived, optional, refunded, exent[oa], isent[oa]`;
 export const NEGATIVE_SIGN = pattern`(?:^|[\s:(])-$`;
 export const PLAIN_AMOUNT = pattern`(?:^|[\n\t])(?:amount|(?:amount )?to pay|importe|monto|valor)[:\s]{1,2}$`;
+export const PAYMENT_COLUMN = pattern`^(?:total )?(?:amount|amt|total|${PAYMENT}|importe|monto|valor)?(?: ?(?:amount|due|payable|to pay))?(?: \([^)]*\))?$`;

@@ -56,7 +56,7 @@ export const PLAN_WORD = phrases`
 `;
 
 /** With no known lender, these make a plan pay-later rather than a payment plan. */
-export const PAY_LATER_WORD = phrases`pay.?later, pay(?:ing)?.in.(?:\d+|two|three|four), split in(?:to)?, bnpl, interest.free payments, paga (?:en \d|despues)`;
+export const PAY_LATER_WORD = phrases`pay.?later, at checkout, pay(?:ing)?.in.(?:\d+|two|three|four), split in(?:to)?, bnpl, interest.free payments, paga (?:en \d|despues)`;
 export const PAYMENT_PLAN_WORD = phrases`
   payment (?:plan|arrangement|agreement), instal?lment agreement, emis?, cuotas, parcel[a-z]+, prestacoes, sem juros, meses sin intereses, msi, lay.?(?:by|away), tuition, patient, plan de pagos
 `;

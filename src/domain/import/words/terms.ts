@@ -141,3 +141,4 @@ export const HALF_UP_FRONT = phrases`half(?: [a-z]+){0,2} (?:D_*|down), la mitad
 export const PAID_UP_FRONT = pattern`^ (?:\(.?\d|(?:(?:is|was) )?(?:down|deposit|up.?front|today|paid|due today|now|at checkout|de entrada|hoy|hoje)\b)`;
 /** What follows a percentage that is no interest rate. */
 export const OTHER_PERCENTAGE = pattern`^ (?:off|of|cash|back|gst|vat|tax)`;
+export const FOLLOWS_ON = phrases`then, followed by, plus, luego, despues, depois, mais, mas`;
