@@ -30,6 +30,7 @@ const WHOLES: AmountRole[] = [
   'total',
   'price',
   'promotional',
+  'otherFee',
   'remaining',
   'unlabelled',
   'paid',

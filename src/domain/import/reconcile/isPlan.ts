@@ -109,6 +109,7 @@ function showsCredit(reading: Reading): boolean {
 
   const hasPlanWord = PLAN_WORD.test(clues.text) || PAY_IN_DAYS.test(folded);
   if (isListed(reading)) return lender !== undefined || hasPlanWord || hasStatedTotal(reading);
+  if (plan.count && plan.interval && plan.firstDate && hasStatedTotal(reading)) return true;
   if (plan.count?.value === 1) return lender !== undefined || (hasPlanWord && plan.firstDate !== undefined);
   if (countsAs(clues, 'all', 'more').length > 0)
     return lender !== undefined || hasPlanWord || confirmedAt !== undefined;

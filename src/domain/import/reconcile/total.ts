@@ -34,6 +34,8 @@ const PROOF_BY_ROLE: Partial<Record<AmountRole, number>> = {
   total: STRONG_PROOF,
   price: STRONG_PROOF,
   promotional: STRONG_PROOF,
+  // A fee that equals all the payments together is the price: "course fee".
+  otherFee: STRONG_PROOF,
   remaining: 4,
   unlabelled: 3,
   paid: 3,

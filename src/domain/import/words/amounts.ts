@@ -169,7 +169,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
   {
     role: 'price',
     before: phrases`
-      (?:purchase|order|transaction|txn|booking|basket|cart|invoice|bill|treatment|original)(?: amount| value| price| of| for(?= $)|(?=[: \t\n]*$)), price, cost, spent, spend of, worth
+      (?:purchase|order|transaction|txn|booking|basket|cart|invoice|bill|treatment|original)(?: amount| value| price| of| for(?= $)|(?=[: \t\n]*$)), price, cost, you owe us, spent, spend of, worth
       paid of, (?:out )?of(?<=^ of)(?= $), (?:compra|pedido)(?: [a-z]+)? (?:de|por)(?= $), (?:valor|importe|monto) d[aeo]l? (?:la |tu )?(?:compra|pedido), no valor de, precio, preco
     `,
     after: following`(?:[a-z&'-]+ ){0,4}?(?:order|purchase|booking|spend|charge|transaction|txn), (?:spent )?at(?! ${PERCENT}), (?:is |was |has been )?(?:split|spread|divided), (?:in|into|over|em|en) ${NUMBER}(?! (?:day|week))`,

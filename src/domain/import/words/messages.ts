@@ -51,7 +51,7 @@ export const ONE_TIME_CODE = phrases`
 export const NOT_CREDIT = phrases`subscription, membership, renews?, renewal, cancel (?:any ?time|whenever), salary, payslip, rent, suscripcion, assinatura`;
 
 export const PLAN_WORD = phrases`
-  (?<!late )${INSTALMENTS}, instal?lment, emi, (?:payment|your|the) (?:plan|schedule), plan, schedule, arrangement, loan, financ(?:e|ed|ing), pay.?later, pay over time, lay.?(?:by|away), interest.free, pay.in.\d
+  (?<!late )${INSTALMENTS}, instal?lment, emi, (?:payment|your|the) (?:plan|schedule), plan, schedule, arrangement, nothing to pay, loan, financ(?:e|ed|ing), pay.?later, pay over time, lay.?(?:by|away), interest.free, pay.in.\d
   parcela[a-z]*, cuota, sin intereses, sem juros
 `;
 

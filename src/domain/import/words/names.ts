@@ -19,7 +19,7 @@ export const BEFORE_SHOP: RegExp[] = [
     merchant, retailer, store, shop, seller, vendor, provider, where(?: you shopped)?, business, practice, dealer, sold by, paid to, payee, (?:purchased?|bought|ordered) (?:at|from)
     comercio, tienda, vendedor, establecimiento, loja, lojista, estabelecimento, comerciante
   `}(?: name)?(?::\s?|[\t\n]| - )`,
-  pattern`\b(?:${ORDER}|${AMOUNT}|spent|bought|ordered|shopped|used|approved|confirmed)(?: (?:#|no\.? )?[a-z-]*\d[\w-]*)?(?: ${DATE}| of ${AMOUNT}| on ${DATE})? (?:at|from|with|@|on(?= [a-z])) |(?:shipped|sold|dispatched|supplied) by |\b(?:${COMPRA}|${AMOUNT}|\dx|aprovad[oa]|aprobad[oa]) (?:en|em|n[ao]|con|com) `,
+  pattern`\b(?:${ORDER}|${AMOUNT}|spent|bought|ordered|shopped|checked out|used|approved|confirmed)(?: (?:#|no\.? )?[a-z-]*\d[\w-]*)?(?: ${DATE}| of ${AMOUNT}| on ${DATE})? (?:at|from|with|@|on(?= [a-z])) |(?:shipped|sold|dispatched|supplied) by |\b(?:${COMPRA}|${AMOUNT}|\dx|aprovad[oa]|aprobad[oa]) (?:en|em|n[ao]|con|com) `,
   pattern`\b(?:your|the|tu|su|sua) (?:new |recent |latest )?(?:${AMOUNT} )?(?=(?:[a-z&'.+-]+ ){1,5}(?:order|purchase|booking|basket))`,
   pattern`\b(?:at|(?:${ORDER}|${AMOUNT}|pay in \d|\d) (?:for|to)|(?:thanks|thank you) for (?:choosing|calling|visiting)|(?:it's|this is)(?= [a-z ]{3,30} (?:confirming|here))|with [a-z]+ on|(?:order confirmed|schedule|approved|confirmed|new plan|confirmation|purchase)(?::| -)) `,
 ];
@@ -47,7 +47,7 @@ export const COMPANY_ABBREVIATION = /^(?:co|inc|ltd|bros|st|dr|mt|corp|pty|s\.a|
 /** A name ends before these. */
 export const NOT_IN_A_NAME = phrases`
   (?:${INSTALMENTS}|payment|instal?lment|emi|order|purchase|total|amount|subtotal|date|due|paid|pay|paying|plans?|loan|receipt|invoice|confirm[a-z]*|approved|schedule|summary|details|balance|apr)
-  a, an, is, are, was, has, have, will, went, on, in, at, for, with, from, to, via, using, your, you, you're, we, we've, our, this, it, thanks?, hi, hello, hey, dear, when, if, split, today, checkout
+  a, an, that's, here's, is, are, was, has, have, will, went, on, in, at, for, with, from, to, via, using, your, you, you're, we, we've, our, this, it, thanks?, hi, hello, hey, dear, when, if, split, today, checkout
   device, visa, mastercard, debit, card, account, autopay, interest, first, next, ref, no, fwd?, re, subject, sent, reply, stop, status, upcoming, remaining, monthly, agreement, financing, promotion[a-z]*
   hola, ola, oi, tu, su, sua, seu, compra, pedido, pago, paga, por, con, com, em, en, se, foi, fue, ha, fecha, data, cartao, tarjeta, gracias, obrigad[oa], resumen, resumo
 `;
@@ -55,5 +55,5 @@ export const NOT_IN_A_NAME = phrases`
 /** Lines that head a message or a screen without naming anyone. */
 export const HEADING = phrases`
   ${NUMBER}(?=$), back, home(?=$), done, success, congratulations, great, good, nice, all set, welcome, forwarded, original, begin, message, messages, now, inbox, overview, activity, timeline, active, manage
-  view, items?, notifications?, alert, important, text, sms, mr, mrs, ms, customer, cardholder, lte, 5g, wallet, help, new, shipping, delivery, tax, heads, just, here, please, app, us, me, eligible, shopper, fare, otp, pin, store, merchant, shop(?=$)
+  view, items?, notifications?, alert, important, text, sms, mr, mrs, ms, customer, cardholder, lte, 5g, wallet, help, new, shipping, delivery, tax, heads, just, here, please, app, us, me, finance office, eligible, shopper, fare, otp, pin, store, merchant, shop(?=$)
 `;

@@ -7,7 +7,7 @@ import { WEEKDAYS } from './dates';
 const WEEKDAY = anyKeyOf(WEEKDAYS);
 
 /** "Every 2 weeks", "a month", "/mo". The groups are the number and the unit, twice. */
-export const EVERY_SO_OFTEN = pattern`(?:\b(?:every|each|per|once an?|(?:a )?cada|por|al|ao|todos? (?:[ol]o?s )?|de \d\d? em)|(?<=(?:_|${PAYMENT}|one) )an?|\/) ?(?:(${NUMBER}|other|second|2nd)[\s-]?)?(?:calendar )?(${UNIT})|\b(${NUMBER})[ -](${UNIT})(?:ly)? (?:apart|intervals?)`;
+export const EVERY_SO_OFTEN = pattern`(?:\b(?:every|each|per|once an?|(?:a )?cada|por|al|ao|todos? (?:[ol]o?s )?|de \d\d? em)|(?<=(?:_|${PAYMENT}|one|quid|pounds|dollars|bucks|euros?) )an?|\/) ?(?:(${NUMBER}|other|second|2nd)[\s-]?)?(?:calendar )?(${UNIT})|\b(${NUMBER})[ -](${UNIT})(?:ly)? (?:apart|intervals?)`;
 
 export const NAMED_INTERVALS: [RegExp, Interval][] = [
   [
@@ -82,7 +82,7 @@ export const COUNT_PHRASES: [CountKind, RegExp][] = [
     phrases`
       (?<!${PAYMENT} )${N}${IN_FIGURES}(?:,? ${DESCRIBED}){0,4}[ -]${PAYMENTS}, ${N}[ -](?:part|pay|${PAYMENT} plan), ${N} msi
       (?:pay(?:ing)?|paid|split|divided|spread|slice|paga|pague|dividid[oa]|parcelad[oa]|fraccionad[oa])(?: it| this| evenly| equally)?[ -]?(?:in|into|en|em)[ -]?${N}x?${NOT_A_PERIOD}
-      (?:in|en|em) ${N} ?x, split ${N} ways, ${N} ?x(?= (?:de |sem |com |s/)), (?:split|divided) (?:your|the|this) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}, ${N} lots of
+      (?:in|en|em) ${N} ?x, split ${N} ways, ${N} ?x(?= (?:de |sem |com |s/)), (?:split|divided) (?:your|the|this) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}, ${N} lots of, ${N} (?:equal|even) ${INTERVAL} [a-z]+s
       ${COUNT_LABEL}[:\s]{1,2}${N}${NOT_A_PERIOD}, ${N} (?:in (?:all|total)|altogether|total(?=\))), ${N} times
       (?:${PAYMENTS}|parcelamento)(?::\s?|[\t\n]| \()${N}(?![.)]? ?[AD]|\t|${OF}\d|\.? ${PAYMENT}|[.)] [a-z])(?=[xX]|[^a-z]|$)${NOT_A_PERIOD}
       (?:${PAYMENT} (?:no\.? ?|#)?(?:\d\d?|one)|${ORDINAL}(?: ${PAYMENT})?)\s?\(?${OF}(?:your |the )?${N}${NOT_A_PERIOD}, (?<=(?:^|[\n\t(:]|paid|made) ?)\d\d?${OF}${N}(?=[\n\t):]| [AD-]| ${MADE}|$), \d\d?${OF}${N}(?= (?:${MADE}|${LEFT}))

@@ -1,0 +1,55 @@
+import { MAX_TEXT_LENGTH } from '../confirmation';
+import { readConfirmation } from '../readConfirmation';
+
+const read = (text, more = {}) => readConfirmation(text, { today: '2027-03-10', locale: 'en-US', ...more });
+const quoted = (text, field) =>
+  read(text)
+    .sources.filter((source) => source.field === field)
+    .map(({ start, end }) => text.slice(start, end));
+
+it('refuses a text over the limit, and reads one at it', () => {
+  const text = 'Total 120.00, 4 payments, first due 3 Oct';
+  expect(read(text.padEnd(MAX_TEXT_LENGTH + 1))).toStrictEqual({ refused: 'tooLong' });
+  expect(read(text.padEnd(MAX_TEXT_LENGTH))).toMatchObject({ amountCents: 12000, count: 4 });
+});
+
+it('points into the text as it was shared, with one source for each listed row', () => {
+  const text = '> Klarna\r\n>\r\n>   Total:\u00a0\u200b$60.00\r\n> Mar 10   $30.00\r\n> Mar 24   $30.00';
+  expect(quoted(text, 'lender')).toEqual(['Klarna']);
+  expect(quoted(text, 'amountCents')).toEqual(['$60.00']);
+  expect(quoted(text, 'schedule')).toEqual(['Mar 10   $30.00', 'Mar 24   $30.00']);
+});
+
+it.each([
+  ['3 Apr', '2027-04-03', { firstDate: 'year' }],
+  ['04/03/2027', '2027-04-03', { firstDate: 'dayMonthOrder' }],
+  ['23/04/2027', '2027-04-23', undefined],
+])('marks what it assumes about %s', (date, firstDate, guessed) => {
+  const result = read(`Total 120.00, 4 payments, first due ${date}`);
+  expect([result.firstDate, result.guessed]).toEqual([firstDate, guessed]);
+});
+
+it("takes the ledger's decimals for a text with no currency", () => {
+  expect(read('Total 12,000, 4 payments, first due 3 Apr', { currency: 'JPY' }).amountCents).toBe(12000);
+});
+
+it.each([
+  'Klarna: order confirmed. Total $200.00, 4 payments of $45.00 every 2 weeks.',
+  'Affirm: your $900.00 loan is confirmed, at 19.99% APR over 4 months.',
+])('leaves the amount out rather than guess it: %s', (text) => {
+  expect(read(text).count).toBe(4);
+  expect(read(text)).not.toHaveProperty('amountCents');
+});
+
+it('reads the deadline and the rate of a 0% plan', () => {
+  expect(
+    read(
+      'CareCredit: $720.00 at Elm Dental. No interest if paid in full by 04/23/2028, otherwise 32.99% APR.',
+    ),
+  ).toMatchObject({
+    kind: 'deferred_interest',
+    amountCents: 72000,
+    promoEndDate: '2028-04-23',
+    ratePct: 32.99,
+  });
+});
