@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isDay } from '../../dates/day';
 import * as limits from '../../limits';
 import { maxAmountCents } from '../../money/currencies';
