@@ -26,7 +26,9 @@ export function dayOf(
   const thisYear = +today.slice(0, 4);
   const days = [-1, 0, 1, 2]
     .flatMap((years) => dayFromParts(thisYear + years, month, day) ?? [])
-    .sort((a, b) => Math.abs(daysBetween(today, a)) - Math.abs(daysBetween(today, b)));
+    .map((each) => ({ each, distance: Math.abs(daysBetween(today, each)) }))
+    .sort((a, b) => a.distance - b.distance)
+    .map(({ each }) => each);
   return (
     days.find((each) => previous && each >= previous && daysBetween(previous, each) <= LONGEST_STEP) ??
     days.slice(0, 2).find((each) => weekdayOf(each) === date.weekday) ??

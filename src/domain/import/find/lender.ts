@@ -1,6 +1,7 @@
 import { fold } from '../text/normalise';
 import { allMatches, pattern } from '../text/phrases';
 import { type Span, textBefore } from '../text/spans';
+import { anyKeyOf } from '../words/common';
 import { LENDERS, type LenderType } from '../words/lenders';
 import { GREETING, IN_THE_BACKGROUND } from '../words/names';
 
@@ -27,11 +28,12 @@ for (const lender of [...KNOWN].sort((a, b) => b.name.length - a.name.length)) {
   const key = fold(lender.name).slice(0, 3);
   BY_FIRST_LETTERS.set(key, [...(BY_FIRST_LETTERS.get(key) ?? []), lender]);
 }
+const NAME_START = pattern`\b${anyKeyOf(BY_FIRST_LETTERS)}`;
 
 /** The known lender that the text is from: not a person, the card that pays, or the bank behind the brand. */
 export function findLender(text: string): LenderMention | undefined {
   let best: { mention: LenderMention; rank: number } | undefined;
-  for (const word of allMatches(/\b[a-z](?=..)/, text)) {
+  for (const word of allMatches(NAME_START, text)) {
     const start = word.index;
     for (const { name, type, words } of BY_FIRST_LETTERS.get(text.slice(start, start + 3)) ?? []) {
       const match = words.exec(text.slice(start, start + 40));

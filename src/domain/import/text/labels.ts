@@ -94,9 +94,10 @@ export function labeller(text: string): (figure: Span, mark: Mark) => Label {
 
 /** The role whose phrase is nearest. A label that touches the figure beats the words after it. */
 export function roleOf<Role>(label: Label, vocabulary: RoleWords<Role>[]): Role | undefined {
+  const hasWordsBefore = /[a-zI]/.test(label.before);
   let nearest: { role: Role; end: number; length: number } | undefined;
   for (const { role, before } of vocabulary) {
-    const match = before && allMatches(before, label.before).at(-1);
+    const match = hasWordsBefore && before && allMatches(before, label.before).at(-1);
     if (!match) continue;
     const { length } = match[0];
     const end = match.index + length;
@@ -104,6 +105,7 @@ export function roleOf<Role>(label: Label, vocabulary: RoleWords<Role>[]): Role 
       nearest = { role, end, length };
   }
   const touches = nearest && /^[^a-z]*(?:(?:of|is|de) )?$/.test(label.before.slice(nearest.end));
-  const following = touches ? undefined : vocabulary.find(({ after }) => after?.test(label.after));
+  const following =
+    touches || label.after === '' ? undefined : vocabulary.find(({ after }) => after?.test(label.after));
   return following?.role ?? nearest?.role;
 }
