@@ -17,16 +17,8 @@ export const numberedWords = (rows: string): Map<string, number> =>
       .map((words, index) => [words, index + 1]),
   );
 
-/** Branches letter by letter, longest first: without a JIT, trying each whole word in turn is slow. */
-function anyWordOf(words: string[]): string {
-  if (words.length === 1) return words[0]!;
-  const initials = [...new Set(words.map((word) => word.charAt(0)))].sort().reverse();
-  const endings = (initial: string): string[] =>
-    words.filter((word) => word.charAt(0) === initial).map((word) => word.slice(1));
-  return `(?:${initials.map((initial) => initial + anyWordOf(endings(initial))).join('|')})`;
-}
-
-export const anyKeyOf = (table: Map<string, unknown>): string => anyWordOf([...table.keys()]);
+export const anyKeyOf = (table: Map<string, unknown>): string =>
+  `(?:${[...table.keys()].sort((a, b) => b.length - a.length).join('|')})`;
 
 const NUMBERS = new Map([
   ...numberedWords(`
