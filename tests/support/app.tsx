@@ -11,7 +11,7 @@ import { useNoticeStore } from '../../src/stores/noticeStore';
 import { useQuestionStore } from '../../src/stores/questionStore';
 import { useShareStore } from '../../src/stores/shareStore';
 import { TODAY } from './ledgers';
-import { disk } from './sqlite';
+import { disk, engine } from './sqlite';
 
 const STORES = [
   useAffordStore,
@@ -23,6 +23,9 @@ const STORES = [
   useShareStore,
 ];
 const appStateListeners = new Set();
+
+// SQLite loads in real time, which the fake clock would not wait for.
+beforeAll(() => engine);
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'performance'] });

@@ -1,7 +1,7 @@
 // expo-sqlite's async API over sql.js, which is real SQLite. Closing and reopening keeps the file.
 import initSqlJs from 'sql.js';
 
-const engine = initSqlJs();
+export const engine = initSqlJs();
 let open = null;
 
 export const disk = {

@@ -7,7 +7,7 @@ import { debtById } from '../debts/debtById';
 import type { Installment } from '../ledger/records';
 import { type MonthBook, openMonthBook } from '../months/monthBook';
 import { followsTerms, intervalOf } from '../schedules/buildSchedule';
-import { isArrears, paymentCount, scheduleOf } from '../schedules/installments';
+import { isArrearsIn, paymentCount, scheduleOf } from '../schedules/installments';
 import { settle } from '../schedules/settle';
 import type { Proposal } from './proposal';
 
@@ -45,8 +45,9 @@ export function previewPlan({ ledger, today }: MonthBook, debtId: string, draft:
   );
   const schedule = scheduleOf(saved, debtId);
 
+  const isArrears = isArrearsIn(monthOf(today));
   const payments = schedule.filter((row) =>
-    monthOf(row.dueDate) < monthOf(today) ? isArrears(row, today) : row.status !== 'skipped',
+    monthOf(row.dueDate) < monthOf(today) ? isArrears(row) : row.status !== 'skipped',
   );
   const isEvenSplit =
     terms.kind !== 'deferred_interest' && terms.startDate >= today && followsTerms(payments, terms);

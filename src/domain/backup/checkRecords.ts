@@ -2,13 +2,12 @@
 import { type Day, monthOf } from '../dates/day';
 import { type Debt, LIST_NAMES, type ListName } from '../ledger/records';
 import { EARLIEST_DAY, LATEST_DAY } from '../limits';
+import { UNSTORABLE } from '../ledger/rules';
 import { maxAmountCents } from '../money/currencies';
 import { termsProblem } from '../schedules/buildSchedule';
 import type { BackupData } from './backupData';
 import { type BackupProblem, BackupRefusal } from './refusal';
 
-// SQLite and UTF-8 cannot hold a NUL or half of a surrogate pair.
-const UNSTORABLE = /[\0\ud800-\udfff]/u;
 const FREE_TEXT_FIELDS = ['id', 'name', 'lender', 'notes'];
 
 /** A test that passes each key the first time only. */
@@ -48,7 +47,8 @@ export function checkRecords(data: BackupData): void {
     for (const field of Object.keys(data[list][0] ?? {})) {
       const valueIn = (row: object): unknown => (row as Record<string, unknown>)[field];
       if (field.endsWith('Cents')) every(list, field, (row) => Number(valueIn(row)) <= maxCents);
-      if (FREE_TEXT_FIELDS.includes(field)) every(list, field, (row) => !UNSTORABLE.test(`${valueIn(row)}`));
+      if (FREE_TEXT_FIELDS.includes(field))
+        every(list, field, (row) => `${valueIn(row)}`.search(UNSTORABLE) < 0);
     }
   }
 

@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
 import type { Day } from '../dates/day';
-import { amountRule, dayRule, nameRule } from '../ledger/rules';
+import { amountRule, dayRule, nameRule, UNSTORABLE } from '../ledger/rules';
 import { EARLIEST_DAY, LATEST_DAY } from '../limits';
 import { type MoneyProblem, parseMoney, withPlainDigits } from '../money/parseMoney';
 import type { TermsProblem } from '../schedules/buildSchedule';
@@ -31,9 +31,6 @@ export interface Reading<Fields, Value> {
   value: Value | null;
   errors: FieldErrors<Fields>;
 }
-
-// SQLite and UTF-8 cannot hold a NUL or half of a surrogate pair.
-const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 
 /** Reads fields one by one and collects their problems. What it returns for a bad field is never used. */
 export class FieldReader<Fields extends object> {

@@ -14,6 +14,9 @@ import { isCurrency } from '../money/currencies';
 const countUpTo = (max: number, problem: string): z.ZodMiniNumberFormat =>
   z.int(problem).check(z.gte(1, problem), z.lte(max, problem));
 
+// SQLite and UTF-8 cannot hold a NUL or half of a surrogate pair.
+export const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
 export const idRule = z.string().check(z.minLength(1));
 export const nameRule = z
   .string()

@@ -1,4 +1,4 @@
-import { compareDays, type Day, monthOf } from '../dates/day';
+import { compareDays, type Day, type Month, monthOf, plusDays } from '../dates/day';
 import { dayOfInstant, type Instant } from '../dates/instant';
 import { groupedBy, remembered } from '../ledger/lists';
 import type { Installment, Ledger } from '../ledger/records';
@@ -24,12 +24,13 @@ export const asPaid = (
 });
 
 /** Of the payments due in earlier months, those that weigh on this one: still open, or paid during it. */
-export function isArrears(installment: Installment, today: Day): boolean {
-  const { paidAt, status } = installment;
-  if (status !== 'paid') return status !== 'skipped';
-  // Converting an instant is slow, and no time zone moves it by more than a day.
-  if (!paidAt || (paidAt < today.slice(0, 7) && paidAt.slice(8, 10) < '28')) return false;
-  return monthOf(dayOfInstant(paidAt)) === monthOf(today);
+export function isArrearsIn(month: Month): (installment: Installment) => boolean {
+  // Converting an instant is slow, and no time zone moves one by more than a day.
+  const earliest = plusDays(`${month}-01`, -1);
+  return ({ paidAt, status }) => {
+    if (status !== 'paid') return status !== 'skipped';
+    return !!paidAt && paidAt >= earliest && monthOf(dayOfInstant(paidAt)) === month;
+  };
 }
 
 export const inDateOrder = (installments: Installment[]): Installment[] =>

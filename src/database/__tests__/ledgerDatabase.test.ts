@@ -1,0 +1,71 @@
+import * as fc from 'fast-check';
+import { anyLedger, ledgerWith, onDay, plan, TODAY } from '../../../tests/support/ledgers';
+import { disk } from '../../../tests/support/sqlite';
+import { deleteDebt } from '../../domain/changes/debts';
+import { NewerDatabaseError } from '../connection';
+import { openLedgerDatabase } from '../ledgerDatabase';
+
+const shoes = ledgerWith(plan('Shoes', 10_000, 4, { days: 14 }, TODAY));
+
+async function databaseWith(ledger) {
+  disk.reset();
+  const database = await openLedgerDatabase();
+  await database.replace(ledger);
+  return database;
+}
+
+test('a new database holds nothing', async () => {
+  disk.reset();
+  expect(await (await openLedgerDatabase()).load()).toBeNull();
+});
+
+test('any ledger comes back equal after closing, written whole or as changes from another', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyLedger, anyLedger, async (first, second) => {
+      const database = await databaseWith(first);
+      expect(await database.load()).toEqual(first);
+      await database.commit(first, second);
+      await database.close();
+      const reopened = await openLedgerDatabase();
+      const loaded = await reopened.load();
+      await reopened.close();
+      for (const [name, value] of Object.entries(second)) {
+        expect(Array.isArray(value) ? new Set(loaded[name]) : loaded[name]).toEqual(
+          Array.isArray(value) ? new Set(value) : value,
+        );
+      }
+    }),
+    { numRuns: 40 },
+  );
+});
+
+test.each([
+  ['a payment without its debt', { debtId: 'gone' }],
+  ['a payment of nothing', { amountCents: 0 }],
+  ['a fraction of a cent', { amountCents: 1.5 }],
+  ['a date that is not one', { dueDate: '6 Jan' }],
+  ['a paid payment without a time', { status: 'paid' }],
+])('%s is refused, and the rest of the change with it', async (_name, fault) => {
+  const database = await databaseWith(shoes);
+  const debts = [{ ...shoes.debts[0], name: 'Renamed' }];
+  await expect(
+    database.commit(shoes, { ...shoes, debts, installments: [{ ...shoes.installments[0], ...fault }] }),
+  ).rejects.toThrow();
+  expect(await database.load()).toEqual(shoes);
+});
+
+test('a deleted debt leaves no text in the file', async () => {
+  const database = await databaseWith(shoes);
+  await database.commit(shoes, onDay(TODAY, shoes, deleteDebt('Shoes')));
+  await database.close();
+  expect(Buffer.from(disk.file).includes('Shoes')).toBe(false);
+});
+
+test('a database from a newer version is reported and left as it is', async () => {
+  const database = await databaseWith(shoes);
+  disk.rows('PRAGMA user_version = 99');
+  await database.close();
+  const before = Buffer.from(disk.file);
+  await expect(openLedgerDatabase()).rejects.toBeInstanceOf(NewerDatabaseError);
+  expect(before.equals(disk.file)).toBe(true);
+});

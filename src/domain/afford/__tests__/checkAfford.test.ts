@@ -1,0 +1,136 @@
+import * as fc from 'fast-check';
+import cases from '../../../../tests/fixtures/afford.json';
+import {
+  anyEvenPlan,
+  anyLedger,
+  ledgerOn,
+  ledgerWith,
+  oneTimeBill,
+  TODAY,
+  withLimit,
+} from '../../../../tests/support/ledgers';
+import { literalAfford } from '../../../../tests/support/literalAfford';
+import { inTimeZone, TIME_ZONES } from '../../../../tests/support/timeZone';
+import { checkAfford } from '../..';
+import { plusDays } from '../../dates/day';
+import { sumCents } from '../../money/sums';
+import { openMonthBook } from '../../months/monthBook';
+import { totalOf } from '../checkAfford';
+import { monthLines } from '../explain';
+
+describe.each(TIME_ZONES)('in %s', (zone) => {
+  inTimeZone(zone);
+  test.each(cases)('$name', ({ ledger, proposal, today, expect: { existingCents, ...expected } }) => {
+    const answer = checkAfford(ledger, proposal, today);
+    expect(answer).toMatchObject(expected);
+    expect(
+      Object.fromEntries(answer.months.map((month) => [month.month, month.existingCents])),
+    ).toMatchObject(existingCents);
+  });
+});
+
+const anyList = fc
+  .array(fc.tuple(fc.integer({ min: -70, max: 200 }), fc.integer({ min: 1, max: 20_000 })), {
+    minLength: 1,
+    maxLength: 6,
+  })
+  .map((rows) => ({
+    payments: rows
+      .sort(([a], [b]) => a - b)
+      .map(([days, amountCents]) => ({ dueDate: plusDays(TODAY, days), amountCents })),
+  }));
+
+test('the answer equals a literal search, for every verdict', () => {
+  const seen = new Set();
+  fc.assert(
+    fc.property(anyLedger, fc.oneof(anyEvenPlan(), anyEvenPlan(), anyList), (ledger, proposal) => {
+      const { existingCents, ...expected } = literalAfford(ledger, proposal, TODAY);
+      const answer = checkAfford(ledger, proposal, TODAY);
+      expect(answer).toMatchObject(expected);
+      expect(answer.months.slice(0, 24).map((month) => month.existingCents)).toEqual(existingCents);
+      seen.add(answer.verdict);
+    }),
+    { numRuns: 250 },
+  );
+  expect([...seen].sort()).toEqual(['fits', 'later', 'never']);
+});
+
+test('each way to fit does fit, and one step further does not', () => {
+  fc.assert(
+    fc.property(anyLedger, anyEvenPlan(), (ledger, plan) => {
+      const fits = (change) => checkAfford(ledger, { ...plan, ...change }, TODAY).verdict === 'fits';
+      const { verdict, earliestStart, largestAmountCents, fewestPayments } = checkAfford(ledger, plan, TODAY);
+      if (verdict === 'later')
+        expect([
+          fits({ firstDate: earliestStart }),
+          fits({ firstDate: plusDays(earliestStart, -1) }),
+        ]).toEqual([true, false]);
+      if (largestAmountCents) expect(fits({ amountCents: largestAmountCents })).toBe(true);
+      expect(fits({ amountCents: (largestAmountCents ?? 0) + plan.count })).toBe(false);
+      if (fewestPayments)
+        expect([fits({ count: fewestPayments }), fits({ count: fewestPayments - 1 })]).toEqual([true, false]);
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test("a month's lines add up to its bar", () => {
+  fc.assert(
+    fc.property(anyLedger, fc.oneof(anyEvenPlan(), anyList), (ledger, proposal) => {
+      const answer = checkAfford(ledger, proposal, TODAY);
+      const book = openMonthBook(ledger, TODAY);
+      for (const month of answer.months.slice(0, 8)) {
+        expect(sumCents(monthLines(book, answer, month.month).map((line) => line.item ?? line.payment))).toBe(
+          totalOf(month),
+        );
+      }
+    }),
+  );
+});
+
+test('the months run for 24, or through the last payment', () => {
+  const lastMonth = (count) =>
+    checkAfford(
+      ledgerWith(),
+      { amountCents: 9_000, count, interval: { months: 1 }, firstDate: TODAY },
+      TODAY,
+    ).months.at(-1);
+  expect(lastMonth(1)).toEqual({ month: '2028-12', existingCents: 0, proposedCents: 0 });
+  expect(lastMonth(36)).toEqual({ month: '2029-12', existingCents: 0, proposedCents: 250 });
+});
+
+test('a listed plan counts its earlier months as arrears, and is offered no other price or count', () => {
+  const payments = [
+    { dueDate: '2027-01-15', amountCents: 8_000 },
+    { dueDate: '2026-12-15', amountCents: 8_000 },
+  ];
+  const answer = checkAfford(ledgerWith(withLimit(10_000)), { payments }, TODAY);
+  expect(answer.months[0].proposedCents).toBe(16_000);
+  expect(answer).toMatchObject({
+    verdict: 'later',
+    earliestStart: TODAY,
+    largestAmountCents: null,
+    fewestPayments: null,
+  });
+});
+
+test('the largest price stays within the amount limit, and a count never splits below a cent', () => {
+  const plan = { amountCents: 700, count: 7, interval: { months: 1 }, firstDate: TODAY };
+  expect(checkAfford(ledgerWith(withLimit(1e9)), plan, TODAY).largestAmountCents).toBe(999_999_994);
+  const full = ledgerWith(withLimit(100), oneTimeBill('Rent', 100, TODAY));
+  expect(checkAfford(full, { ...plan, amountCents: 3, count: 1 }, TODAY).fewestPayments).toBeNull();
+});
+
+describe.each([
+  ['America/Los_Angeles', '2027-01-01T03:00:00.000Z', 0],
+  ['Pacific/Auckland', '2026-12-31T15:00:00.000Z', 5_000],
+])('in %s', (zone, paidAt, arrears) => {
+  inTimeZone(zone);
+  test('a late payment belongs to the local month it was made in', () => {
+    const ledger = ledgerOn('2026-12-01', withLimit(10_000), oneTimeBill('Vet', 5_000, '2026-12-10'));
+    const installments = [{ ...ledger.installments[0], status: 'paid', paidAt, paidBy: 'user' }];
+    expect(checkAfford({ ...ledger, installments }, { payments: [] }, TODAY).months[0].existingCents).toBe(
+      arrears,
+    );
+  });
+});
