@@ -69,7 +69,7 @@ test('the form can mark the past as paid', async () => {
 });
 
 test.each([
-  [{ Name: '  ', Total: '10' }, 'This is needed.'],
+  [{ Name: '  ', Total: '10' }, 'Fill this in.'],
   [{ Name: 'x'.repeat(61), Total: '10' }, 'Use 60 characters or fewer.'],
   [{ Name: 'A', Total: '0' }, 'Enter an amount above 0.'],
   [{ Name: 'A', Total: '10,000,000.01' }, 'The most is $10,000,000.00 in all.'],

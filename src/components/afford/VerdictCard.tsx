@@ -41,6 +41,9 @@ export function VerdictCard({ book, proposal, answer, hasStarted, children }: Pr
 
   const outcome = hasStarted && (verdict === 'later' || verdict === 'never') ? 'over' : verdict;
   const headline = t(`afford.headline.${outcome}`, { date: earliestStart && day(earliestStart) });
+  const lead = hasStarted
+    ? t('afford.plan.fromThisMonth')
+    : outcome === 'later' && t('afford.plan.asEntered');
   const reason = fullest && outcome !== 'later' ? t(`afford.reason.${outcome}`, fullest) : '';
 
   return (
@@ -55,7 +58,9 @@ export function VerdictCard({ book, proposal, answer, hasStarted, children }: Pr
             {headline}
           </Words>
         </View>
-        <Words>{`${planSentence(proposal, answer.payments, formats)} ${reason}`.trim()}</Words>
+        <Words>
+          {[lead, planSentence(proposal, answer.payments, formats), reason].filter(Boolean).join(' ')}
+        </Words>
       </View>
       {verdict === 'no_limit' && (
         <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />

@@ -9,13 +9,17 @@ import { paletteStyles, usePalette } from '../../theme/usePalette';
 import { Touchable } from '../buttons/Touchable';
 import { Words } from '../Words';
 
-export const PLOT_HEIGHT = 132;
+const PLOT_HEIGHT = 132;
 /** Above the tallest bar, for its "+10". */
 const HEADROOM = 20;
 const BAR_WIDTH = 32;
 const SHORTEST_BAR = 3;
+// An even number, so that the limit line runs on from one month into the next.
+const DASHES_AND_GAPS = 12;
 
 const heightOf = (cents: number, topCents: number): number => (cents / topCents) * (PLOT_HEIGHT - HEADROOM);
+
+export const yOf = (cents: number, topCents: number): number => PLOT_HEIGHT - heightOf(cents, topCents);
 
 interface Props extends AffordMonth {
   limitCents: number | null;
@@ -62,7 +66,7 @@ export const MonthBar = memo(function MonthBar(props: Props): ReactElement {
     cents > 0 ? Math.max(SHORTEST_BAR, heightOf(cents, topCents)) : 0;
   const existingTop = PLOT_HEIGHT - visible(existingCents);
   const top = existingTop - visible(proposedCents);
-  const limitY = PLOT_HEIGHT - heightOf(limitCents ?? 0, topCents);
+  const limitY = yOf(limitCents ?? 0, topCents);
   const bar = { x: (width - BAR_WIDTH) / 2, width: BAR_WIDTH, rx: 4 };
 
   const label = t(isOver ? 'afford.chart.overMonth' : 'afford.chart.month', {
@@ -97,7 +101,7 @@ export const MonthBar = memo(function MonthBar(props: Props): ReactElement {
             y1={limitY}
             y2={limitY}
             stroke={palette.muted}
-            strokeDasharray={[width / 11, width / 11 / 1.2]}
+            strokeDasharray={width / DASHES_AND_GAPS}
           />
         )}
       </Svg>

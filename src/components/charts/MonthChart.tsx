@@ -7,7 +7,7 @@ import { t } from '../../locales';
 import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Words } from '../Words';
-import { MonthBar } from './MonthBar';
+import { MonthBar, yOf } from './MonthBar';
 import { Swatch } from './Swatch';
 
 interface Props {
@@ -34,11 +34,6 @@ export function MonthChart({ months, limitCents, focusMonth, selectedMonth, onSe
 
   return (
     <View style={styles.chart}>
-      {limitCents !== null && (
-        <Words variant="small" style={styles.limit}>
-          {t('afford.chart.limit', { amount: money(limitCents) })}
-        </Words>
-      )}
       <FlatList
         ref={list}
         horizontal
@@ -57,6 +52,17 @@ export function MonthChart({ months, limitCents, focusMonth, selectedMonth, onSe
           />
         )}
       />
+      {limitCents !== null && (
+        <View style={[styles.aboveLimit, { height: yOf(limitCents, topCents) - 1 }]}>
+          <Words
+            variant="tiny"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.limit, { backgroundColor: palette.card }]}
+          >
+            {t('afford.chart.limit', { amount: money(limitCents) })}
+          </Words>
+        </View>
+      )}
       <View style={layout.wrap}>
         <Swatch colour={palette.chart} label={t('afford.chart.existing')} />
         <Swatch colour={palette.text} label={t('afford.thisPurchase')} />
@@ -66,4 +72,8 @@ export function MonthChart({ months, limitCents, focusMonth, selectedMonth, onSe
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: 2 }, limit: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({
+  chart: { gap: 2 },
+  aboveLimit: { position: 'absolute', top: 0, right: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
+  limit: { paddingHorizontal: 4, borderRadius: 4 },
+});

@@ -45,7 +45,7 @@ export function DaySheet({ book, day, onClose }: Props): ReactElement | null {
         <Words variant="label" tone="muted">
           {t('daily.monthToDate', { date: formats.day(day) })}
         </Words>
-        <StandingFacts {...standingThrough(book, day)} />
+        <StandingFacts isToDate {...standingThrough(book, day)} />
       </AnswerCard>
     </BottomSheet>
   );

@@ -4,7 +4,12 @@ import type { MonthStanding } from '../../../domain/months/standing';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
 
-export function StandingFacts({ dueCents, paidCents, limitCents }: MonthStanding): ReactElement {
+interface Props extends MonthStanding {
+  /** It stops at a day, so later payments may still use up what is left. */
+  isToDate?: boolean;
+}
+
+export function StandingFacts({ dueCents, paidCents, limitCents, isToDate }: Props): ReactElement {
   const { money } = useFormats();
   const isOver = dueCents > (limitCents ?? Infinity);
   return (
@@ -13,7 +18,7 @@ export function StandingFacts({ dueCents, paidCents, limitCents }: MonthStanding
       <Fact label={t('common.paid')} value={money(paidCents)} />
       {limitCents !== null && (
         <Fact
-          label={t(isOver ? 'daily.overLimit' : 'daily.leftInLimit')}
+          label={t(isOver ? 'daily.overLimit' : isToDate ? 'daily.leftForTheRest' : 'daily.leftInLimit')}
           value={money(Math.abs(limitCents - dueCents))}
           tone={isOver ? 'over' : 'fits'}
         />
