@@ -21,7 +21,7 @@ const SIGNS = [...CURRENCY_SIGNS.keys(), ...LOCAL_SIGNS.keys(), ...CURRENCY_CODE
   (a, b) => b.length - a.length,
 );
 const anySign = (signs: string[]): string => signs.map((sign) => sign.replace(/[$.]/g, '\\$&')).join('|');
-const SIGN_BEFORE = pattern`(?:(?<![a-z])|(?=[^a-z]))(?:(${CURRENCY_CODES.join('|')}) ?\$|(${anySign(SIGNS.filter((sign) => !/^[a-z]{4}/.test(sign)))}))(?<!\br(?= )) ?$`;
+const SIGN_BEFORE = pattern`(?!\B(?<=[a-z])[a-z])(?:(${CURRENCY_CODES.join('|')}) ?\$|(${anySign(SIGNS.filter((sign) => !/^[a-z]{4}/.test(sign)))}))(?<!\br(?= )) ?$`;
 const SIGN_AFTER = pattern`^ ?(${anySign(SIGNS.filter((sign) => !/^(?:r|rm|rp\.?|s\/\.?)$/.test(sign)))})(?![a-z\d])`;
 const CODE_AFTER = pattern`^(?: ?\/-| (${CURRENCY_CODES.join('|')})\b(?! ?\d))`;
 // Spaces group thousands only in "1 234,56".

@@ -29,14 +29,14 @@ const isNow = (date: FoundDate): boolean =>
 function restates(text: string, previous: FoundDate, date: FoundDate, today: Day): boolean {
   const [written, other] = isWritten(date) ? [date, previous] : [previous, date];
   if (!isWritten(written) || isWritten(other)) return false;
-  const isAhead = [true, false].every(
-    (isMonthFirst) => daysBetween(today, dayOf(written, isMonthFirst, { today }) ?? LATEST_DAY) > 1,
-  );
-  if (isNow(other) && isAhead) return false;
   const gap = text.slice(previous.end, date.start);
   const isList =
     /^(?:, |\t| - )$/.test(gap) && /^,?[ \t](?:and |y |e |- )?D/.test(text.slice(date.end, date.end + 8));
-  return !isList && /^,? ?[(-]? ?(?:on |by |el |em )?$|^\t$/.test(gap);
+  if (isList || !/^,? ?[(-]? ?(?:on |by |el |em )?$|^\t$/.test(gap)) return false;
+  const isAhead = [true, false].every(
+    (isMonthFirst) => daysBetween(today, dayOf(written, isMonthFirst, { today }) ?? LATEST_DAY) > 1,
+  );
+  return !(isNow(other) && isAhead);
 }
 
 /** "Today, 3 March" and "in 30 days (2 April)" are one date each: the written one. */

@@ -1,6 +1,6 @@
 import type { Day } from '../../dates/day';
 import type { ReadingContext } from '../confirmation';
-import { labeller } from '../text/labels';
+import { columnHeadings, labeller } from '../text/labels';
 import { withoutSmallPrint } from '../text/smallPrint';
 import { type Mark, mask, type Span } from '../text/spans';
 import type { AmountRole } from '../words/amounts';
@@ -52,7 +52,8 @@ export function gatherFacts(folded: string, context: ReadingContext): Facts {
   const intervals = take(findIntervals(text), 'I');
   const relativeDates = take(findRelativeDates(text), 'D');
 
-  const labelOf = labeller(text);
+  const headings = columnHeadings(text);
+  const labelOf = labeller(text, headings);
   const amounts = labelAmounts(text, written, (span) => labelOf(span, 'A'));
   const otherAmountEnds = new Set(
     amounts.filter(({ role }) => role === 'unrelated' || role.startsWith('fee')).map(({ end }) => end),
@@ -65,7 +66,7 @@ export function gatherFacts(folded: string, context: ReadingContext): Facts {
     currency: money.currency,
     amounts,
     ...readDates(text, [...writtenDates, ...relativeDates], (span) => labelOf(span, 'D'), context),
-    counts: findCounts(text).slice(0, MOST_FIGURES),
+    counts: findCounts(text, headings).slice(0, MOST_FIGURES),
     intervals: [
       ...intervals.filter((found) => isAboutPayments(text, found) && !isOfOtherAmount(found)),
       ...findImpliedIntervals(text),

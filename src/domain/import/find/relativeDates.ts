@@ -19,8 +19,8 @@ const IN = /\b(?:in|after|within|en|em|dentro de|a los|daqui a|apos) $/;
 // The 2 and the 4 of "in 2, 4 and 6 weeks".
 const EARLIER_IN_LIST = pattern`\b\d\d?(?=(?:, \d\d?){0,4},? (?:and|&|y|e) \d\d? (${UNIT}))`;
 // Only beside an amount do these name a day: the same one, a month on.
-const NEXT_MONTH = /(?<=_ )(?:next month|(the month after))/;
-const WEEK_NUMBER = /\b(week|day) (\d\d?)(?=[:\s]{1,2}A)|(?<=A_{1,14}\s)(week|day) (\d\d?)\b/;
+const NEXT_MONTH = /next month(?<=_ next month)|(the month after)(?<=_ the month after)/;
+const WEEK_NUMBER = /\b(week|day) (\d\d?)\b(?:(?=[:\s]{1,2}A)|(?<=A_{1,14}\s[a-z]+ \d+))/;
 
 function periodAt(text: string, match: RegExpExecArray): RelativeDate | undefined {
   const [, number, unit, later, fromNow] = match;
@@ -70,7 +70,7 @@ export function findRelativeDates(text: string): RelativeDate[] {
     })),
     ...allMatches(WEEK_NUMBER, text).map((match): RelativeDate => ({
       ...spanOf(match),
-      offset: lengthOf(+(match[2] ?? match[4]!), match[1] ?? match[3]!),
+      offset: lengthOf(+match[2]!, match[1]!),
       from: 'today',
     })),
   ];

@@ -1,5 +1,4 @@
 import type { Interval } from '../../dates/repeat';
-import { columnHeadings } from '../text/labels';
 import { allMatches, pattern } from '../text/phrases';
 import { sentenceAround } from '../text/sentences';
 import { blank, byStart, mask, type Span, spanOf, textBefore } from '../text/spans';
@@ -91,7 +90,7 @@ export const isAboutPayments = (text: string, { start, end }: Span): boolean =>
   !OTHER_THING_RECURS.before.test(textBefore(text, start, NEARBY)) &&
   !OTHER_THING_RECURS.after.test(text.slice(end, end + NEARBY));
 
-export function findCounts(text: string): CountMention[] {
+export function findCounts(text: string, headings: Map<number, string>): CountMention[] {
   let rest = text;
   const mentions: CountMention[] = [];
   for (const [kind, words] of COUNT_PHRASES) {
@@ -104,7 +103,7 @@ export function findCounts(text: string): CountMention[] {
     // "2 of 4 paid" holds two counts.
     if (kind !== 'paid') rest = blank(rest, found);
   }
-  for (const [start, heading] of columnHeadings(text)) {
+  for (const [start, heading] of headings) {
     const cell = COUNT_HEADING.test(heading) && /^\d{1,3}(?=[\t\n]|$)/.exec(text.slice(start, start + 4));
     if (cell) mentions.push({ start, end: start + cell[0].length, kind: 'all', count: +cell[0] });
   }

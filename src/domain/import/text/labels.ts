@@ -80,8 +80,7 @@ function wordsBefore(text: string, start: number, mark: Mark): string {
 }
 
 /** Labels figures in a text whose figures are all masked. */
-export function labeller(text: string): (figure: Span, mark: Mark) => Label {
-  const headings = columnHeadings(text);
+export function labeller(text: string, headings: Map<number, string>): (figure: Span, mark: Mark) => Label {
   return ({ start, end }, mark) => {
     const after = text.slice(end, end + REACH / 2).split(END_OF_AFTER, 1)[0]!;
     const before = wordsBefore(text, start, mark);

@@ -35,8 +35,9 @@ const LOOKALIKES: Record<string, string> = {
 const LINK = /\b(?:https?:\/\/|www\.)\S*[^\s.,)]|@[a-z0-9.-]+[a-z]/g;
 
 function tidyGap(gap: string): string {
+  if (gap.includes('\n')) return '\n';
   const seen = gap.replace(EVERY_UNSEEN, '');
-  if (/[\n\r\u2028\u2029]/.test(seen)) return '\n';
+  if (/[\r\u2028\u2029]/.test(seen)) return '\n';
   if (seen === '') return '';
   return /^[^\S\t]$/.test(seen) ? ' ' : '\t';
 }

@@ -9,7 +9,10 @@ export function anyOf(list: TemplateStringsArray, ...fragments: Fragments): stri
     .join('|')})`;
 }
 
-/** Such a list, matched as whole words. */
+/**
+ * Such a list, matched as whole words. Start no entry with (?=…) or (?<=…): it stops the engine from
+ * skipping the positions at which no entry can start, which makes the whole list several times slower.
+ */
 export const phrases = (list: TemplateStringsArray, ...fragments: Fragments): RegExp =>
   new RegExp(String.raw`\b${anyOf(list, ...fragments)}(?![a-z])`);
 

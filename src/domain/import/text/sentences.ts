@@ -10,7 +10,8 @@ const SENTENCE_OR_LINE_END = pattern`${SENTENCE_END.source}|\n`;
 
 /** Where the last sentence of a text starts. */
 export function lastSentenceStart(text: string): number {
-  return (allMatches(SENTENCE_OR_LINE_END, text).at(-1)?.index ?? -1) + 1;
+  const lineStart = text.lastIndexOf('\n') + 1;
+  return lineStart + (allMatches(SENTENCE_END, text.slice(lineStart)).at(-1)?.index ?? -1) + 1;
 }
 
 /** The sentence or line around a position, cut to `reach` characters on each side. */

@@ -24,13 +24,18 @@ export const DAYS_FROM_TODAY = wordTable([
   ['yesterday ayer ontem', -1],
 ]);
 
-/** The moment of purchase. "Now" counts only beside an amount: alone it is a button or a time stamp. */
+/** "Now" counts only beside an amount or a payment: alone it is a button or a time stamp. */
+const NOW_IN_PLACE = anyOf`
+  (?<=A_{1,14} (?:(?:is |was )?(?:due|paid|charged|taken|payable) )?(?:just )?[a-z]+), (?<=(?:^|due |pay |paid |charged |payable |[\n\t])[a-z]+)(?=[: \t\n]{1,2}A)
+  (?<=(?:first|1st) (?:${PAYMENT} |one )?(?:is )?(?:due |paid |taken )?(?:just )?now), (?<=(?:starting|starts|beginning|account|card) (?:just )?now)
+`;
+
+/** The moment of purchase. */
 export const AT_CHECKOUT = anyOf`
   (?:at|during) (?:the )?(?:checkout|check-out|(?:time of )?purchase|till|register|counter|signing|point of sale), up.?front
   on the day of purchase, when you (?:ordered|checked out|placed (?:the|your) order), straight away, right away, immediately
   al (?:comprar|momento(?: de la compra)?), en el momento de la compra, no (?:ato|momento)(?: da compra)?
-  (?<=A_{1,14} (?:(?:is |was )?(?:due|paid|charged|taken|payable) )?)(?:just )?(?:now|ahora|agora), (?<=(?:^|due |pay |paid |charged |payable |[\n\t]))(?:now|ahora|agora)(?=[: \t\n]{1,2}A)
-  (?<=(?:first|1st) (?:${PAYMENT} |one )?(?:is )?(?:due |paid |taken )?)(?:just )?now, (?<=(?:starting|starts|beginning|account|card) )(?:just )?now, this (?:morning|afternoon|evening)
+  (?:(?:just )?now|ahora|agora)${NOW_IN_PLACE}, this (?:morning|afternoon|evening)
 `;
 
 export const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR', 'GU'];

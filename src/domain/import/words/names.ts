@@ -15,7 +15,7 @@ const COMPRA = anyOf`compra, pedido, comprar, pagaste, compraste, comprou, plan,
 
 /** What comes before a shop's name, the surest first. */
 export const BEFORE_SHOP: RegExp[] = [
-  pattern`(?:^|\n|\. |(?<=[A-Z_] )|\t(?=[a-z ]+:))${anyOf`
+  pattern`(?:^|\n|\. |[A-Z_] |\t(?=[a-z ]+:))${anyOf`
     merchant, retailer, store, shop, seller, vendor, provider, where(?: you shopped)?, business, practice, dealer, sold by, paid to, payee, (?:purchased?|bought|ordered) (?:at|from)
     comercio, tienda, vendedor, establecimiento, loja, lojista, estabelecimento, comerciante
   `}(?: name)?(?::\s?|[\t\n]| - )`,

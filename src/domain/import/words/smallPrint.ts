@@ -18,7 +18,7 @@ export const HYPOTHETICAL = phrases`
 `;
 
 /** Opens a sentence of policy or advertising, which is never about this plan's own figures. */
-export const BOILERPLATE = pattern`(?<=^|[\n\t]|[.!?] )${anyOf`
+export const BOILERPLATE = pattern`\b(?<![^\n\t ]|(?:^|[^.!?]) )${anyOf`
   (?:late|missed|returned|failed|overdue|unpaid|declined) (?:repayments|instal?lments), refunds, returns, (?:cancell?ed|returned) (?:orders|items), gift cards
   (?:need|want|looking) to, (?:get|save|earn|enjoy|take) (?:an extra |up to )?(?:r?[$£€₹]|\d+%), you (?:can|may) (?:also |always )?(?:pay (?:it |this )?(?:early|off|ahead|extra|more)|repay|move|change|reschedule|manage|view|update|make (?:extra|additional|early))
   (?:privacy|terms) (?:policy|of|and|&), unsubscribe, copyright, download (?:the|our), (?:call|contact|phone) (?:us|\d), questions, (?:loans|plans|payment options) (?:are |is )?(?:made|provided|issued|offered|through)

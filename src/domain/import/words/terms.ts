@@ -7,7 +7,7 @@ import { WEEKDAYS } from './dates';
 const WEEKDAY = anyKeyOf(WEEKDAYS);
 
 /** "Every 2 weeks", "a month", "/mo". The groups are the number and the unit, twice. */
-export const EVERY_SO_OFTEN = pattern`(?:\b(?:every|each|per|once an?|(?:a )?cada|por|al|ao|todos? (?:[ol]o?s )?|de \d\d? em)|(?<=(?:_|${PAYMENT}|one|quid|pounds|dollars|bucks|euros?) )an?|\/) ?(?:(${NUMBER}|other|second|2nd)[\s-]?)?(?:calendar )?(${UNIT})|\b(${NUMBER})[ -](${UNIT})(?:ly)? (?:apart|intervals?)`;
+export const EVERY_SO_OFTEN = pattern`(?:\b(?:every|each|per|once an?|(?:a )?cada|por|al|ao|todos? (?:[ol]o?s )?|de \d\d? em)|a(?<=(?:_|${PAYMENT}|one|quid|pounds|dollars|bucks|euros?) a)n?|\/) ?(?:(${NUMBER}|other|second|2nd)[\s-]?)?(?:calendar )?(${UNIT})|\b(${NUMBER})[ -](${UNIT})(?:ly)? (?:apart|intervals?)`;
 
 export const NAMED_INTERVALS: [RegExp, Interval][] = [
   [
@@ -52,7 +52,7 @@ const DESCRIBED = anyOf`
 `;
 const FURTHER = anyOf`more, further, remaining, additional, other, subsequent, upcoming, future, later, following`;
 const THEN = anyOf`
-  ${FURTHER}, another, next, last, final, then(?: pay| make| by)?, followed by, plus, rest (?:in|over|as|across|is split into), (?:remainder|balance) (?:in|over), (?<=(?:left to pay|remaining|rest|remainder)[a-z: \t]{1,9}A_{1,14} )(?:in|over|across)
+  ${FURTHER}, another, next, last, final, then(?: pay| make| by)?, followed by, plus, rest (?:in|over|as|across|is split into), (?:remainder|balance) (?:in|over), (?:in|over|across)(?<=(?:left to pay|remaining|rest|remainder)[a-z: \t]{1,9}A_{1,14} [a-z]+)
   mais, mas, luego, despues, depois, otr[oa]s, outr[oa]s, restantes, siguientes, proxim[oa]s, quedan, restam, faltam, faltan, resto en, restante em
 `;
 const LEFT = anyOf`left, remain(?:ing)?, to go, outstanding, still to (?:come|pay), restantes, pendientes, mas(?! de)`;
@@ -63,39 +63,49 @@ const IN_FIGURES = String.raw`(?: \(\d+\))?`;
 const NOT_A_PERIOD = String.raw`(?![a-z\d]|[ -]?${UNIT})`;
 const OF = '(?: of | out of | de |/)';
 
+// Phrases that open with their number share it, since it is the costliest part to try.
+const NUMBER_FIRST = {
+  paid: anyOf`(?=${OF}\d+ (?:${PAYMENTS} )?${MADE}(?!\s?[AD])), (?<!(?:of|de) ${NUMBER}) (?:${PAYMENTS}|${PAYMENT}) ${MADE}(?! [ADI]| (?:every|on|by|from|over|auto))`,
+  more: anyOf`
+    ${IN_FIGURES} ${FURTHER}(?: ${DESCRIBED},?){0,3}(?: ${PAYMENTS}| ${PAYMENT}|(?= (?:of|at|every|on|to|due|x|will|are|[IAD])|[.,\n]|$))
+    (?<!(?:of|de) ${NUMBER})(?: ${DESCRIBED}){0,2}(?: ${PAYMENTS}| ${PAYMENT})?(?: (?:of|de) ${AMOUNT})? ${LEFT}(?![: \t]{1,2}A)
+  `,
+  all: anyOf`
+    (?<!${PAYMENT} ${NUMBER})${IN_FIGURES}(?:,? ${DESCRIBED}){0,4}[ -]${PAYMENTS}, [ -](?:part|pay|${PAYMENT} plan), [ ]?x(?= (?:de |sem |com |s/))
+    [ ](?:msi|lots of|(?:equal|even) ${INTERVAL} [a-z]+s|in (?:all|total)|altogether|total(?=\))|times)
+  `,
+};
+
 /** The group is the count. An earlier row takes the number from a later one. */
 export const COUNT_PHRASES: [CountKind, RegExp][] = [
-  [
-    'paid',
-    phrases`${N}(?=${OF}\d+ (?:${PAYMENTS} )?${MADE}(?!\s?[AD])), (?<!of |de )${N} (?:${PAYMENTS}|${PAYMENT}) ${MADE}(?! [ADI]| (?:every|on|by|from|over|auto)), (?:paid|${PAYMENTS} ${MADE}):?\s${N}(?=${OF}\d|\n)`,
-  ],
+  ['paid', phrases`${N}${NUMBER_FIRST.paid}, (?:paid|${PAYMENTS} ${MADE}):?\s${N}(?=${OF}\d|\n)`],
   [
     'more',
     phrases`
-      ${N}${IN_FIGURES} ${FURTHER}(?: ${DESCRIBED},?){0,3}(?: ${PAYMENTS}| ${PAYMENT}|(?= (?:of|at|every|on|to|due|x|will|are|[IAD])|[.,\n]|$))
+      ${N}${NUMBER_FIRST.more}
       ${THEN},? ${N}${IN_FIGURES}(?:(?: ${DESCRIBED},?){0,3} ${PAYMENTS}|(?= ?x| (?:of|at|de|are|will|quarters|thirds|come|follow|run|fall|go|due|[I]|on D)))
-      (?<!of |de )${N}(?: ${DESCRIBED}){0,2}(?: ${PAYMENTS}| ${PAYMENT})?(?: (?:of|de) ${AMOUNT})? ${LEFT}(?![: \t]{1,2}A), (?:${PAYMENTS} ${LEFT}|remaining ${PAYMENTS})[:\s(]{1,2}${N}${NOT_A_PERIOD}
+      (?:${PAYMENTS} ${LEFT}|remaining ${PAYMENTS})[:\s(]{1,2}${N}${NOT_A_PERIOD}
     `,
   ],
   [
     'all',
     phrases`
-      (?<!${PAYMENT} )${N}${IN_FIGURES}(?:,? ${DESCRIBED}){0,4}[ -]${PAYMENTS}, ${N}[ -](?:part|pay|${PAYMENT} plan), ${N} msi
+      ${N}${NUMBER_FIRST.all}
       (?:pay(?:ing)?|paid|split|divided|spread|slice|paga|pague|dividid[oa]|parcelad[oa]|fraccionad[oa])(?: it| this| evenly| equally)?[ -]?(?:in|into|en|em)[ -]?${N}x?${NOT_A_PERIOD}
-      (?:in|en|em) ${N} ?x, split ${N} ways, ${N} ?x(?= (?:de |sem |com |s/)), (?:split|divided) (?:your|the|this) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}, ${N} lots of, ${N} (?:equal|even) ${INTERVAL} [a-z]+s
-      ${COUNT_LABEL}[:\s]{1,2}${N}${NOT_A_PERIOD}, ${N} (?:in (?:all|total)|altogether|total(?=\))), ${N} times
+      (?:in|en|em) ${N} ?x, split ${N} ways, (?:split|divided) (?:your|the|this) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}
+      ${COUNT_LABEL}[:\s]{1,2}${N}${NOT_A_PERIOD}
       (?:${PAYMENTS}|parcelamento)(?::\s?|[\t\n]| \()${N}(?![.)]? ?[AD]|\t|${OF}\d|\.? ${PAYMENT}|[.)] [a-z])(?=[xX]|[^a-z]|$)${NOT_A_PERIOD}
-      (?:${PAYMENT} (?:no\.? ?|#)?(?:\d\d?|one)|${ORDINAL}(?: ${PAYMENT})?)\s?\(?${OF}(?:your |the )?${N}${NOT_A_PERIOD}, (?<=(?:^|[\n\t(:]|paid|made) ?)\d\d?${OF}${N}(?=[\n\t):]| [AD-]| ${MADE}|$), \d\d?${OF}${N}(?= (?:${MADE}|${LEFT}))
+      (?:${PAYMENT} (?:no\.? ?|#)?(?:\d\d?|one)|${ORDINAL}(?: ${PAYMENT})?)\s?\(?${OF}(?:your |the )?${N}${NOT_A_PERIOD}, \d\d?(?<=(?:^|[\n\t(:]|paid|made) ?\d\d?)${OF}${N}(?=[\n\t):]| [AD-]| ${MADE}|$), \d\d?${OF}${N}(?= (?:${MADE}|${LEFT}))
     `,
   ],
   [
     'times',
-    pattern`\b${N} ?x ?(?:${INTERVAL} )?(?=A)|(?<=[_I] ?)x ?${N}${NOT_A_PERIOD}|\b${N} (?:${INTERVAL} )?(?:of|at) (?=A)`,
+    pattern`\b${N}(?: ?x ?(?:${INTERVAL} )?| (?:${INTERVAL} )?(?:of|at) )(?=A)|x(?<=[_I] ?x) ?${N}${NOT_A_PERIOD}`,
   ],
 ];
 
 /** How long the plan runs. The groups are the number and the unit. */
-export const PERIOD = pattern`\b(?<![\d.,#/:-])(${NUMBER}|(?<=for |over )a)${IN_FIGURES}[ -]?(${UNIT})|\b(?:tenure|tenor|term) ?\((?:in )?(months)\):?\s(\d\d?)`;
+export const PERIOD = pattern`\b(?<![\d.,#/:-])(${NUMBER}|a(?<=(?:for|over) a))${IN_FIGURES}[ -]?(${UNIT})|\b(?:tenure|tenor|term) ?\((?:in )?(months)\):?\s(\d\d?)`;
 export const PLAN_LENGTH = {
   before: pattern`\b(?:over|for|across|within|in|x|term|tenure|tenor|length|duration|period|plan|financing|plazo|prazo|durante|a|en|em|por)(?: of| is| de| the next)?[: \t\n(-]{0,3}$`,
   after: pattern`^,? (?:[a-zP_-]+ )?(?:plan|term|loan|agreement|contract|financ[a-z]+|instal?lments?|interest|promo[a-z]*|same as cash|tenure|emi|sin interes[a-z]*|sem juros|at [AP]|of A|x)\b|^ at [AP]`,
