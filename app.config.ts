@@ -45,6 +45,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
+  // Skips the parts of a screen that a tap or key leaves unchanged.
+  experiments: { reactCompiler: true },
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,

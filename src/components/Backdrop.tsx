@@ -1,13 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { layout } from '../theme/metrics';
 import { usePalette } from '../theme/usePalette';
+import { Gradient } from './Gradient';
 
 export function Backdrop({ children }: { children?: ReactNode }): ReactElement {
   const { backdrop } = usePalette();
   return (
-    <LinearGradient colors={backdrop} style={layout.fill}>
+    <Gradient colors={backdrop} style={layout.fill}>
       {children}
-    </LinearGradient>
+    </Gradient>
   );
 }

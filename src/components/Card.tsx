@@ -1,9 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { BORDER, GAP } from '../theme/metrics';
 import { paletteStyles, usePalette } from '../theme/usePalette';
+import { Gradient } from './Gradient';
 import { Words } from './Words';
 
 interface Props {
@@ -53,12 +53,7 @@ export function AnswerCard({ children }: { children: ReactNode }): ReactElement 
   const styles = useCardStyles();
   return (
     <Card style={styles.answer}>
-      <LinearGradient
-        colors={usePalette().answer}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
+      <Gradient colors={usePalette().answer} isDiagonal style={StyleSheet.absoluteFill} />
       <View style={styles.glow} />
       {children}
     </Card>

@@ -1,9 +1,15 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { type ComponentProps, memo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { usePalette } from '../theme/usePalette';
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const ICON_FONT: string = MaterialCommunityIcons.getFontFamily();
+
+export const glyphOf = (name: IconName): string =>
+  String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]));
 
 interface Props {
   name: IconName;
@@ -11,7 +17,17 @@ interface Props {
   tone?: Tone;
 }
 
-/** Decoration only: screen readers skip it. */
+/** Decoration only: screen readers skip it. The font is loaded before the first screen, so this is plain text. */
 export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  const color = usePalette()[tone];
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={{ fontFamily: ICON_FONT, fontSize: size, color }}
+    >
+      {glyphOf(name)}
+    </Text>
+  );
 });

@@ -29,7 +29,14 @@ export interface Formats extends FormContext {
   problem(problem: Problem): string;
 }
 
-export const formatDay = (day: Day, pattern: string): string => format(dateOfDay(day), pattern);
+const formatted = new Map<string, string>();
+
+/** Remembered, because the same few days are drawn again and again and date-fns is slow without a JIT. */
+export function formatDay(day: Day, pattern: string): string {
+  const key = day + pattern;
+  if (!formatted.has(key)) formatted.set(key, format(dateOfDay(day), pattern));
+  return formatted.get(key)!;
+}
 
 export function intervalText(interval: Interval): string {
   const { every, unit } = inLargestUnit(interval);

@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
-import { Platform } from 'react-native';
+
 import { Portal } from 'react-native-paper';
-import { enableScreens } from 'react-native-screens';
+
 import { t } from '../locales';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
@@ -27,10 +27,8 @@ import { RecurringFormScreen } from '../screens/recurring/RecurringFormScreen';
 import { useLedgerStore } from '../stores/ledgerStore';
 import { usePalette } from '../theme/usePalette';
 import type { StackRoutes } from './routes';
+import { sceneLayout, STACK_OPTIONS } from './scenes';
 import { Tabs } from './Tabs';
-
-// Off by default in a browser, where tabs out of sight would stay reachable by keyboard.
-if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const DOCUMENT_TITLE = { formatter: () => t('common.appName') };
@@ -46,7 +44,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
       {/* Sheets open inside the navigation container, so that their rows can navigate. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={sceneLayout}>
           {isOnboarded ? (
             <>
               <Stack.Screen name="Tabs" component={Tabs} />

@@ -8,21 +8,36 @@ import { useWaitingShares } from '../screens/import/useWaitingShares';
 import { LedgerScreen } from '../screens/ledger/LedgerScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabRoutes } from './routes';
+import { sceneLayout } from './scenes';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const tabBar = (props: BottomTabBarProps): ReactElement => <FloatingTabs {...props} />;
+function TabBar(props: BottomTabBarProps): ReactElement {
+  usePreloadedTabs(props.navigation);
+  return <FloatingTabs {...props} />;
+}
+
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+/** A component of its own, so that following the stack does not draw the tabs again. */
+function ShareOpener(): null {
+  useWaitingShares();
+  return null;
+}
 
 export function Tabs(): ReactElement {
-  // The tabs exist only after onboarding, so a share waits until then.
-  useWaitingShares();
   return (
-    <Tab.Navigator tabBar={tabBar} detachInactiveScreens screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
-      <Tab.Screen name="Ledger" component={LedgerScreen} />
-      <Tab.Screen name="Afford" component={AffordScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      {/* The tabs exist only after onboarding, so a share waits until then. */}
+      <ShareOpener />
+      <Tab.Navigator tabBar={tabBar} screenLayout={sceneLayout} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Dashboard" component={DashboardScreen} />
+        <Tab.Screen name="Calendar" component={CalendarScreen} />
+        <Tab.Screen name="Ledger" component={LedgerScreen} />
+        <Tab.Screen name="Afford" component={AffordScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

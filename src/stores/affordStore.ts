@@ -16,4 +16,10 @@ export const useAffordStore = create<AffordState>(() => BLANK);
 export const setPurchase = (fields: DebtFields, today: Day): void =>
   useAffordStore.setState({ fields, startsToday: fields.firstDate === today });
 
+export const purchaseOn = ({ fields, startsToday }: AffordState, today: Day): DebtFields =>
+  startsToday ? { ...fields, firstDate: today } : fields;
+
+export const revisePurchase = (revise: (fields: DebtFields) => DebtFields, today: Day): void =>
+  setPurchase(revise(purchaseOn(useAffordStore.getState(), today)), today);
+
 export const clearPurchase = (): void => useAffordStore.setState(BLANK);

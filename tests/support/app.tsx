@@ -38,7 +38,11 @@ beforeEach(() => {
 });
 
 /** Lets saves, timers and animations finish. */
-export const pause = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+export async function pause(ms = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  // Effects run when `act` ends, and some of them start timers of their own.
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
 
 /** A local day (at 10:00) or a local day and time. */
 export const setClock = (when) =>

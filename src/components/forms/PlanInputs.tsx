@@ -20,7 +20,7 @@ export function PriceField({ form }: Props): ReactElement {
   return (
     <AmountField
       label={t(`afford.amountIs.${amountIs}`)}
-      basis={170}
+      basis={142}
       accessory={
         <IconButton
           icon="swap-horizontal"

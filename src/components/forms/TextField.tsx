@@ -50,16 +50,18 @@ export function TextField({
   );
 }
 
-const LONG_AMOUNT = 9;
+const LONG_AMOUNT = 7;
+const DIGIT_WIDTH = 11;
 
-export function AmountField(props: Props): ReactElement {
+export function AmountField({ basis, ...props }: Props): ReactElement {
   const { symbol } = useFormats();
   return (
     <TextField
       inputMode="decimal"
       returnKeyType="done"
       prefix={symbol}
-      style={props.value.length > LONG_AMOUNT && styles.long}
+      // A long amount takes a line of its own rather than scroll out of sight.
+      basis={basis && basis + Math.max(0, props.value.length - LONG_AMOUNT) * DIGIT_WIDTH}
       {...props}
     />
   );
@@ -72,7 +74,7 @@ export const CountField = (props: Props): ReactElement => (
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   prefix: { fontSize: 18, lineHeight: 24, paddingBottom: 6, paddingRight: 1 },
-  long: { fontSize: 15 },
+
   multiline: {
     marginTop: 0,
     paddingTop: 4,

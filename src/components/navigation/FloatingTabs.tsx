@@ -1,12 +1,12 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
-import { type ReactElement, useContext } from 'react';
+import { memo, type ReactElement, useContext } from 'react';
 import { View } from 'react-native';
 import { t } from '../../locales';
 import type { TabRoutes } from '../../navigation/routes';
 import { BORDER, layout } from '../../theme/metrics';
 import { paletteStyles, usePalette } from '../../theme/usePalette';
 import { Touchable } from '../buttons/Touchable';
+import { Gradient } from '../Gradient';
 import { Icon, type IconName } from '../Icon';
 import { Words } from '../Words';
 
@@ -43,6 +43,26 @@ const useStyles = paletteStyles(({ border, card, text }) => ({
   active: { backgroundColor: text },
 }));
 
+interface TabProps {
+  name: keyof TabRoutes;
+  isActive: boolean;
+  onOpen(name: string): void;
+}
+
+const TabButton = memo(function TabButton({ name, isActive, onOpen }: TabProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable role="tab" aria-selected={isActive} onPress={() => onOpen(name)} style={styles.tab}>
+      <View style={[styles.disc, isActive && styles.active]}>
+        <Icon name={TAB_ICONS[name]} tone={isActive ? 'inverse' : 'text'} />
+      </View>
+      <Words variant="tiny" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+        {t(`common.tabs.${name}`)}
+      </Words>
+    </Touchable>
+  );
+});
+
 export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { backdrop } = usePalette();
@@ -52,32 +72,20 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
       style={[layout.column, styles.anchor]}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
-      <LinearGradient
+      <Gradient
         role="tablist"
         colors={backdrop}
         style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}
       >
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes;
-          const isActive = index === state.index;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.disc, isActive && styles.active]}>
-                <Icon name={TAB_ICONS[name]} tone={isActive ? 'inverse' : 'text'} />
-              </View>
-              <Words variant="tiny" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
-                {t(`common.tabs.${name}`)}
-              </Words>
-            </Touchable>
-          );
-        })}
-      </LinearGradient>
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            name={name as keyof TabRoutes}
+            isActive={index === state.index}
+            onOpen={navigation.navigate}
+          />
+        ))}
+      </Gradient>
     </View>
   );
 }

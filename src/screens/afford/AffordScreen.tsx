@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { VerdictCard } from '../../components/afford/VerdictCard';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { AnswerCard } from '../../components/Card';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Words } from '../../components/Words';
+import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales';
 import { clearPurchase } from '../../stores/affordStore';
 import { MonthsCard } from './components/MonthsCard';
@@ -19,7 +20,7 @@ export function AffordScreen(): ReactElement {
   const { book, proposal, answer } = checked;
   const { fields } = form;
   // The verdict answers each keystroke; the chart follows.
-  const charted = useDeferredValue(checked);
+  const charted = useSettled(checked);
   const hasLimit = book.ledger.settings.monthlyLimitCents !== null;
 
   return (

@@ -1,19 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { AnswerCard, Card } from '../../components/Card';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Words } from '../../components/Words';
 import { FIRST_WEEKDAY } from '../../device/region';
 import { type Day, lastDayOf, monthNumber } from '../../domain/dates/day';
-import { calendarWeeks, MARKERS } from '../../domain/months/calendar';
+import { calendarWeeks } from '../../domain/months/calendar';
 import { standingThrough } from '../../domain/months/standing';
 import { useBook } from '../../hooks/useBook';
 import { t } from '../../locales';
 import { formatDay } from '../../locales/formats';
-import { GUTTER, layout, TOUCH_TARGET } from '../../theme/metrics';
+import { GUTTER, TOUCH_TARGET } from '../../theme/metrics';
 import { DaySheet } from './components/DaySheet';
-import { MarkerShape } from './components/MarkerShape';
+import { MarkerKey } from './components/MarkerShapes';
 import { MonthGrid } from './components/MonthGrid';
 import { StandingFacts } from './components/StandingFacts';
 
@@ -48,16 +48,7 @@ export function CalendarScreen(): ReactElement {
     <ScreenFrame title={formatDay(lastDayOf(month), 'MMMM yyyy')} action={arrows}>
       <Card style={[styles.grid, isNarrow && styles.edgeToEdge]}>
         <MonthGrid weeks={calendarWeeks(book, month, FIRST_WEEKDAY)} onOpen={setOpenDay} />
-        <View style={[layout.wrap, styles.key]}>
-          {MARKERS.map((marker) => (
-            <View key={marker} style={styles.keyEntry}>
-              <MarkerShape marker={marker} />
-              <Words variant="small" tone="muted">
-                {t(`daily.markers.${marker}`)}
-              </Words>
-            </View>
-          ))}
-        </View>
+        <MarkerKey />
       </Card>
       <AnswerCard>
         <Words variant="label" tone="muted">
@@ -74,6 +65,4 @@ const styles = StyleSheet.create({
   grid: { paddingHorizontal: 4 },
   // Seven days of 44 points each need nearly all of a 320-point screen.
   edgeToEdge: { marginHorizontal: -8, paddingHorizontal: 1 },
-  key: { paddingHorizontal: 10, rowGap: 2, columnGap: 12 },
-  keyEntry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

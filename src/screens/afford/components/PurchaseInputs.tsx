@@ -1,15 +1,22 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Card } from '../../../components/Card';
 import { DateField } from '../../../components/forms/DateField';
 import { CountAndInterval, PriceField } from '../../../components/forms/PlanInputs';
 import { NoteLine } from '../../../components/messages/NoteLine';
-import { PRESET_NAMES, presetOf, withFirstDate, withPreset } from '../../../domain/forms/affordForm';
+import {
+  PRESET_NAMES,
+  type PresetName,
+  presetOf,
+  withFirstDate,
+  withPreset,
+} from '../../../domain/forms/affordForm';
 import type { DebtFields } from '../../../domain/forms/debtForm';
 import type { FieldSet } from '../../../hooks/useForm';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
+import { revisePurchase } from '../../../stores/affordStore';
 import { layout } from '../../../theme/metrics';
 
 interface Props {
@@ -17,6 +24,22 @@ interface Props {
   /** The plan is tested as its list of payments, not as an even split. */
   isListed: boolean;
 }
+
+const Presets = memo(function Presets({ chosen }: { chosen: PresetName | undefined }): ReactElement[] {
+  const { today } = useFormats();
+  return PRESET_NAMES.map((name) => (
+    <PillButton
+      key={name}
+      role="radio"
+      aria-checked={name === chosen}
+      label={t(`afford.presets.${name}`)}
+      look={name === chosen ? 'main' : 'plain'}
+      isCompact
+      grows
+      onPress={() => revisePurchase((fields) => withPreset(fields, name, today), today)}
+    />
+  ));
+});
 
 export function PurchaseInputs({ form, isListed }: Props): ReactElement {
   const formats = useFormats();
@@ -40,25 +63,14 @@ export function PurchaseInputs({ form, isListed }: Props): ReactElement {
         <PriceField form={form} />
         <DateField
           label={t('afford.firstPayment')}
-          basis={130}
+          basis={114}
           earliest={formats.today}
           {...form.field('firstDate')}
-          onChange={(day) => form.set(withFirstDate(fields, day, formats))}
+          onChange={(day) => revisePurchase((current) => withFirstDate(current, day, formats), formats.today)}
         />
       </View>
       <View style={layout.wrap}>
-        {PRESET_NAMES.map((name) => (
-          <PillButton
-            key={name}
-            role="radio"
-            aria-checked={name === preset}
-            label={t(`afford.presets.${name}`)}
-            look={name === preset ? 'main' : 'plain'}
-            isCompact
-            grows
-            onPress={() => form.set(withPreset(fields, name, formats.today))}
-          />
-        ))}
+        <Presets chosen={preset} />
         {!isZeroPercent && (
           <PillButton
             aria-expanded={isEditing}

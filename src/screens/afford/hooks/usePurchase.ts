@@ -7,7 +7,7 @@ import type { MonthBook } from '../../../domain/months/monthBook';
 import { useBook } from '../../../hooks/useBook';
 import { fieldSet, type FieldSet } from '../../../hooks/useForm';
 import { useFormats } from '../../../hooks/useFormats';
-import { setPurchase, useAffordStore } from '../../../stores/affordStore';
+import { purchaseOn, revisePurchase, useAffordStore } from '../../../stores/affordStore';
 
 export interface Checked {
   book: MonthBook;
@@ -22,18 +22,20 @@ export function usePurchase(): { form: FieldSet<DebtFields>; checked: Checked } 
   const book = useBook();
   const formats = useFormats();
   const { today } = book;
-  const { fields: typed, startsToday } = useAffordStore();
-  const fields = useMemo(
-    () => (startsToday ? { ...typed, firstDate: today } : typed),
-    [typed, startsToday, today],
-  );
+  const purchase = useAffordStore();
+  const fields = useMemo(() => purchaseOn(purchase, today), [purchase, today]);
   const { value: proposal, errors } = useMemo(() => readProposal(fields, formats), [fields, formats]);
   const checked = useMemo(
     () => ({ book, proposal, answer: answerAfford(book, proposal ?? NO_PURCHASE) }),
     [book, proposal],
   );
   return {
-    form: fieldSet(fields, (values) => setPurchase({ ...fields, ...values }, today), errors, formats),
+    form: fieldSet(
+      fields,
+      (values) => revisePurchase((current) => ({ ...current, ...values }), today),
+      errors,
+      formats,
+    ),
     checked,
   };
 }

@@ -1,15 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Words } from '../../../components/Words';
 import { type Day, dayOfMonth } from '../../../domain/dates/day';
-import type { CalendarDay, Marker } from '../../../domain/months/calendar';
+import type { CalendarDay } from '../../../domain/months/calendar';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
 import { formatDay } from '../../../locales/formats';
 import { BORDER, layout } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/usePalette';
-import { MarkerShape } from './MarkerShape';
+import { MarkerShapes } from './MarkerShapes';
 
 const useStyles = paletteStyles(({ field, border }) => ({
   week: { flexDirection: 'row' },
@@ -23,25 +24,26 @@ const useStyles = paletteStyles(({ field, border }) => ({
     borderColor: 'transparent',
   },
   today: { backgroundColor: field, borderColor: border },
-  markers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', maxWidth: 36 },
 }));
 
-interface CellProps {
-  day: Day;
-  /** Joined, so that a day whose markers are unchanged is not drawn again. */
-  markerNames: string;
+const MARKER_NAMES = t('daily.markers', { returnObjects: true });
+
+interface CellProps extends CalendarDay {
+  dayName: string;
+  isToday: boolean;
   onOpen(day: Day): void;
 }
 
-const DayCell = memo(function DayCell({ day, markerNames, onOpen }: CellProps): ReactElement {
+function isSameCell({ markers: before, ...restBefore }: CellProps, { markers, ...rest }: CellProps): boolean {
+  return shallow(before, markers) && shallow(restBefore, rest);
+}
+
+const DayCell = memo(function DayCell({ day, markers, dayName, isToday, onOpen }: CellProps): ReactElement {
   const styles = useStyles();
-  const formats = useFormats();
-  const isToday = day === formats.today;
-  const markers = markerNames.split(',').filter(Boolean) as Marker[];
   const label = [
-    formats.day(day),
+    dayName,
     ...(isToday ? [t('common.today')] : []),
-    ...markers.map((marker) => t(`daily.markers.${marker}`)),
+    ...markers.map((marker) => MARKER_NAMES[marker]),
   ];
   return (
     <Touchable
@@ -56,14 +58,10 @@ const DayCell = memo(function DayCell({ day, markerNames, onOpen }: CellProps): 
       >
         {dayOfMonth(day)}
       </Words>
-      <View style={styles.markers}>
-        {markers.map((marker) => (
-          <MarkerShape key={marker} marker={marker} />
-        ))}
-      </View>
+      <MarkerShapes markers={markers} />
     </Touchable>
   );
-});
+}, isSameCell);
 
 interface Props {
   weeks: (CalendarDay | null)[][];
@@ -72,6 +70,7 @@ interface Props {
 
 export function MonthGrid({ weeks, onOpen }: Props): ReactElement {
   const styles = useStyles();
+  const formats = useFormats();
   // A month's second week is always whole.
   const weekdays = weeks[1]!.map((cell) => formatDay(cell!.day, 'EEE'));
   return (
@@ -93,7 +92,13 @@ export function MonthGrid({ weeks, onOpen }: Props): ReactElement {
         <View key={row} style={styles.week}>
           {week.map((cell, column) =>
             cell ? (
-              <DayCell key={column} day={cell.day} markerNames={cell.markers.join()} onOpen={onOpen} />
+              <DayCell
+                key={column}
+                {...cell}
+                dayName={formats.day(cell.day)}
+                isToday={cell.day === formats.today}
+                onOpen={onOpen}
+              />
             ) : (
               <View key={column} style={styles.cell} />
             ),

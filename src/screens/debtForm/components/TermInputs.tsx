@@ -17,22 +17,22 @@ export function TermInputs({ form }: { form: FieldSet<DebtFields> }): ReactEleme
         {isEvenKind(kind) ? (
           <PriceField form={form} />
         ) : (
-          <AmountField label={t('afford.amountIs.total')} basis={170} {...form.field('amount')} />
+          <AmountField label={t('afford.amountIs.total')} basis={142} {...form.field('amount')} />
         )}
         <DateField
           label={t(kind === 'one_time_bill' ? 'debts.form.dueDate' : 'afford.firstPayment')}
-          basis={130}
+          basis={114}
           {...form.field('firstDate')}
         />
       </View>
       {isEvenKind(kind) && <CountAndInterval form={form} />}
       {kind === 'deferred_interest' && (
         <View style={layout.fields}>
-          <DateField label={t('debts.form.deadline')} basis={170} {...form.field('promoEndDate')} />
+          <DateField label={t('debts.form.deadline')} basis={142} {...form.field('promoEndDate')} />
           <TextField
             label={t('debts.form.rate')}
             hint={t('debts.form.rateHint')}
-            basis={130}
+            basis={114}
             inputMode="decimal"
             {...form.field('rate')}
           />
