@@ -1,5 +1,6 @@
-import { type Label, roleOf } from '../text/labels';
-import { type Span, textBefore } from '../text/spans';
+import { type Label, roleOf, rolesInOrder } from '../text/labels';
+import { allMatches } from '../text/phrases';
+import { type Span, spanOf, textBefore } from '../text/spans';
 import {
   AMOUNT_WORDS,
   type AmountRole,
@@ -22,6 +23,11 @@ export interface AmountMention extends Span {
 }
 
 const CAPTION = /^\n([a-z]+(?: [a-zD_]+){0,2})(?=\n|$)/;
+
+const AMOUNTS_IN_A_ROW = /A_*(?: (?:P_* )?A_*)+/;
+const HEADINGS = /[^A\n]*\n?$/;
+
+const BREAKDOWN = /^A_*(?: ?I_*)? \([a-z ]*A_*[a-z ]* (?:\+|plus) [a-z ]*A_*$/;
 
 const PART_OF_PAYMENT: AmountRole[] = ['fee', 'financed', 'unlabelled'];
 
@@ -75,6 +81,27 @@ function relabelCaptioned(text: string, amounts: AmountMention[]): void {
   });
 }
 
+/** A table flattened to one line has all its headings first, and then all its amounts. */
+function relabelFlattened(text: string, amounts: AmountMention[]): void {
+  for (const run of text.includes('_ A') ? allMatches(AMOUNTS_IN_A_ROW, text) : []) {
+    const { start, end } = spanOf(run);
+    const cells = amounts.filter((amount) => amount.start >= start && amount.end <= end);
+    const headings = HEADINGS.exec(textBefore(text, start, 120))![0];
+    const roles = rolesInOrder(headings, AMOUNT_WORDS).slice(-cells.length);
+    if (roles.length === cells.length) cells.forEach((cell, column) => (cell.role = roles[column]!));
+  }
+}
+
+/** In "$63 a month ($58 principal + $5 fee)" the parts are neither a loan nor a fee to add. */
+function relabelBreakdowns(text: string, amounts: AmountMention[]): void {
+  amounts.forEach((whole, index) => {
+    const part = amounts[index + 1];
+    const rest = amounts[index + 2];
+    if (!part || !rest || part.cents + rest.cents !== whole.cents) return;
+    if (BREAKDOWN.test(text.slice(whole.start, rest.end))) part.role = rest.role = 'unrelated';
+  });
+}
+
 /** "Amount", "to pay" and "tuition fees" name the price only on the largest amount. */
 function relabelLargest(text: string, amounts: AmountMention[]): void {
   const [largest] = amounts.filter(({ role }) => role !== 'unrelated').sort((a, b) => b.cents - a.cents);
@@ -100,6 +127,8 @@ export function labelAmounts(
     return [{ start, end, cents, role, isIncluded }];
   });
   relabelCaptioned(text, amounts);
+  relabelFlattened(text, amounts);
+  relabelBreakdowns(text, amounts);
   relabelLargest(text, amounts);
   return amounts;
 }

@@ -9,6 +9,8 @@ import {
   DUE,
   MAIL_DATE,
   MAIL_HEADER,
+  NUMBER_AFTER,
+  PAID_ON,
   PAYMENT_DATES,
   PAYMENT_NUMBER,
   QUOTE_INTRODUCTION,
@@ -50,11 +52,15 @@ export function isDateline(text: string, date: Span & DateMeaning): boolean {
 
 export function meaningOf(label: Label): DateMeaning {
   const isSettled = SETTLED.test(label.before) || SETTLED.test(label.after.split(/[,;D]/, 1)[0]!);
-  const numbered = allMatches(PAYMENT_NUMBER, label.before).at(-1);
+  const numbered =
+    allMatches(PAYMENT_NUMBER, label.before).at(-1) ?? NUMBER_AFTER.exec(label.after) ?? undefined;
   const number = numbered && ordinalOf(numbered.slice(1).find(Boolean)!);
   const role = roleOf(label, DATE_WORDS);
   // "Order shipped" on the line above does not make "Due date" or a list's first row a shipping date.
-  const isOverruled = label.headsList || (role !== 'deadline' && /\n[^\n]*\bdue\b[^\n]*$/.test(label.before));
+  const isOverruled =
+    label.headsList ||
+    (role === 'purchase' && PAID_ON.test(label.before)) ||
+    (role !== 'deadline' && /\n[^\n]*\bdue\b[^\n]*$/.test(label.before));
   if (role && (PAYMENT_DATES.includes(role) || !isOverruled)) {
     return { role, isSettled, number: role === 'next' && number === 1 ? undefined : number };
   }

@@ -1,4 +1,4 @@
-import { type Day, daysBetween } from '../../dates/day';
+import { type Day, daysBetween, plusDays, weekdayOf } from '../../dates/day';
 import { nthDate } from '../../dates/repeat';
 import { LATEST_DAY } from '../../limits';
 import type { Guess, ReadingContext } from '../confirmation';
@@ -130,6 +130,7 @@ export function readDates(
     const previous = counted.at(-1)?.day;
     let day = nthDate(origin?.day ?? context.today, date.offset, 1);
     if (date.from === 'previousDate' && previous && day <= previous) day = nthDate(previous, date.offset, 1);
+    if (date.weekday !== undefined) day = plusDays(day, (date.weekday - weekdayOf(day) + 7) % 7);
     counted.push({
       ...meaning,
       start: date.start,

@@ -3,6 +3,7 @@ import type { ReadingContext } from '../confirmation';
 import { columnHeadings, labeller } from '../text/labels';
 import { withoutSmallPrint } from '../text/smallPrint';
 import { type Mark, mask, type Span } from '../text/spans';
+import { withTablesRestored } from '../text/tables';
 import type { AmountRole } from '../words/amounts';
 import { type AmountMention, labelAmounts } from './amountRoles';
 import { findAmounts } from './amounts';
@@ -51,6 +52,7 @@ export function gatherFacts(folded: string, context: ReadingContext): Facts {
   const writtenDates = take(findWrittenDates(text, +context.today.slice(0, 4)), 'D');
   const intervals = take(findIntervals(text), 'I');
   const relativeDates = take(findRelativeDates(text), 'D');
+  text = withTablesRestored(text);
 
   const headings = columnHeadings(text);
   const labelOf = labeller(text, headings);

@@ -1,5 +1,5 @@
 import { fold } from '../text/normalise';
-import { allMatches, pattern } from '../text/phrases';
+import { matchAfter, pattern } from '../text/phrases';
 import { type Span, textBefore } from '../text/spans';
 import { anyKeyOf } from '../words/common';
 import { LENDERS, type LenderType } from '../words/lenders';
@@ -33,7 +33,7 @@ const NAME_START = pattern`\b${anyKeyOf(BY_FIRST_LETTERS)}`;
 /** The known lender that the text is from: not a person, the card that pays, or the bank behind the brand. */
 export function findLender(text: string): LenderMention | undefined {
   let best: { mention: LenderMention; rank: number } | undefined;
-  for (const word of allMatches(NAME_START, text)) {
+  for (let word = NAME_START.exec(text); word; word = matchAfter(NAME_START, word)) {
     const start = word.index;
     for (const { name, type, words } of BY_FIRST_LETTERS.get(text.slice(start, start + 3)) ?? []) {
       const match = words.exec(text.slice(start, start + 40));
@@ -47,6 +47,7 @@ export function findLender(text: string): LenderMention | undefined {
       if (!best || rank < best.rank) best = { mention: { name, type, start, end }, rank };
       break;
     }
+    if (best?.rank === RANKS.payLater) break;
   }
   return best?.mention;
 }

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../limits';
-import { allMatches, pattern } from '../text/phrases';
+import { allMatches, matchAfter, pattern } from '../text/phrases';
 import { type Span, spanOf, textBefore } from '../text/spans';
 import {
   AFTER_SENDER,
@@ -79,9 +79,11 @@ function introduced(
   accepts: (name: Name) => boolean,
 ): Name | undefined {
   for (const introduction of introductions) {
-    for (const match of allMatches(introduction, named.text).slice(0, MOST_TRIES)) {
+    let match = introduction.exec(named.text);
+    for (let tries = 0; match && tries < MOST_TRIES; tries++) {
       const name = otherNameAt(named, spanOf(match).end);
       if (name && accepts(name)) return name;
+      match = matchAfter(introduction, match);
     }
   }
   return undefined;

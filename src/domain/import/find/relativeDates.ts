@@ -2,12 +2,14 @@ import type { Interval } from '../../dates/repeat';
 import { allMatches, anyOf, pattern } from '../text/phrases';
 import { type Span, spanOf, textBefore } from '../text/spans';
 import { anyKeyOf, lengthOf, NUMBER, numberOf, UNIT } from '../words/common';
-import { AT_CHECKOUT, DAYS_FROM_TODAY } from '../words/dates';
+import { AT_CHECKOUT, COMING_WEEKDAY, DAYS_FROM_TODAY, WEEKDAYS } from '../words/dates';
 
 /** "Today", "at checkout", "in 2 weeks". */
 export interface RelativeDate extends Span {
   offset: Interval;
   from: 'today' | 'checkout' | 'previousDate';
+  /** Sunday is 0. The date is the first such day from the offset on. */
+  weekday?: number;
 }
 
 const NAMED_DAY = pattern`\b(?:(${anyKeyOf(DAYS_FROM_TODAY)})|${AT_CHECKOUT})(?![a-z'])`;
@@ -32,9 +34,9 @@ function periodAt(text: string, match: RegExpExecArray): RelativeDate | undefine
   // Alone in a cell beside an amount, "4 weeks" is when that amount falls due.
   const isCell =
     'days' in offset &&
-    /[\n\t]$/.test(before) &&
-    /^(?:[\n\t]|$)/.test(after) &&
-    (/_\s$/.test(before) || /^\sA/.test(after)) &&
+    /(?:[\n\t]| - )$/.test(before) &&
+    /^(?:[\n\t:]| - |$)/.test(after) &&
+    (/_(?:\s| - )$/.test(before) || /^(?::?\s| - )A/.test(after)) &&
     !TERM_LABEL.test(before);
   const endsList = /\d,? (?:and|&|y|e) $/.test(before);
   // "In 12 months" with no "from now" is as likely the plan's length.
@@ -62,6 +64,12 @@ export function findRelativeDates(text: string): RelativeDate[] {
       ...spanOf(match),
       offset: lengthOf(+match[0], match[1]!),
       from: 'today',
+    })),
+    ...allMatches(COMING_WEEKDAY, text).map((match): RelativeDate => ({
+      ...spanOf(match),
+      offset: { days: 1 },
+      from: 'today',
+      weekday: WEEKDAYS.get(match[1]!)! % 7,
     })),
     ...allMatches(NEXT_MONTH, text).map((match): RelativeDate => ({
       ...spanOf(match),

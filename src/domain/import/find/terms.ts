@@ -8,7 +8,9 @@ import {
   COUNT_PHRASES,
   type CountKind,
   EVERY_SO_OFTEN,
+  FRACTIONS,
   IMPLIED_INTERVALS,
+  IN_FRACTIONS,
   NAMED_INTERVALS,
   OTHER_PERCENTAGE,
   OTHER_PERIOD,
@@ -103,6 +105,8 @@ export function findCounts(text: string, headings: Map<number, string>): CountMe
     // "2 of 4 paid" holds two counts.
     if (kind !== 'paid') rest = blank(rest, found);
   }
+  for (const match of allMatches(IN_FRACTIONS, text))
+    mentions.push({ ...spanOf(match), kind: 'all', count: FRACTIONS.get(match[1]!)! });
   for (const [start, heading] of headings) {
     const cell = COUNT_HEADING.test(heading) && /^\d{1,3}(?=[\t\n]|$)/.exec(text.slice(start, start + 4));
     if (cell) mentions.push({ start, end: start + cell[0].length, kind: 'all', count: +cell[0] });

@@ -21,7 +21,8 @@ const SHORT_YEAR = String.raw`(?:[-/]| '?|(?<=[a-z]))(\d\d)(?![\da-z]|:\d|,? 20\
 const YEAR_FIRST = /\b(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?!\d)/;
 const ALL_FIGURES = /(?<![\d/.-])\b(\d\d?)(?:([-/.])(\d\d?)\2(20\d\d|\d\d)|\/(\d\d?))(?![\d/]|[.-]\d)/;
 const DAY_FIRST = pattern`\b${DAY}(?: of | de | day of |[-/ ]|\. |(?<=\n\d\d?)\n)?${MONTH}(?:[-/]?${FULL_YEAR}|${SHORT_YEAR})?`;
-const MONTH_FIRST = pattern`\b${MONTH}\.?(?:[ -]|\n(?=\d\d?[\n,]))?(?:the )?${DAY}(?![\da-z]|:\d| (?:de )?${anyKeyOf(MONTHS)}\b(?!\.? ?\d\d?\b))(?:-?(?:\.?,? ?(?:del? )?(?=20\d\d)|,? ')(20\d\d|\d\d)(?!\d))?`;
+// Spanish and Portuguese put the day first, and "0% APR 1st payment" holds no date.
+const MONTH_FIRST = pattern`\b${MONTH}(?<!P_{1,8} apr|\bout|\bset|\bago)\.?(?:[ -]|\n(?=\d\d?[\n,]))?(?:the )?${DAY}(?![\da-z]|:\d| (?:de )?${anyKeyOf(MONTHS)}\b(?!\.? ?\d\d?\b))(?:-?(?:\.?,? ?(?:del? )?(?=20\d\d)|,? ')(20\d\d|\d\d)(?!\d))?`;
 const IN_WORDS = pattern`\b(first|second|third|primero|primeiro) (?:of|de) ${MONTH}(?:${FULL_YEAR})?`;
 const WITH_MONTH_NAME = pattern`${DAY_FIRST.source}|${MONTH_FIRST.source}|${IN_WORDS.source}`;
 const STARTING_MONTH = pattern`\b(${STARTING} (?:in |en |em )?)${MONTH}(?:${FULL_YEAR})?`;

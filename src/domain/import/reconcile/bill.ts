@@ -2,6 +2,7 @@ import type { AmountMention } from '../find/amountRoles';
 import { amountsAs, type Facts } from '../find/facts';
 import type { AmountRole } from '../words/amounts';
 import { INTEREST_FREE, WITH_INTEREST } from '../words/terms';
+import type { Row } from './rows';
 
 /** The stated figures that payments are held against. */
 export interface Bill {
@@ -42,7 +43,16 @@ const MOST_OF_A_ROLE = 4;
 
 const centsOf = (amounts: AmountMention[]): number => amounts.reduce((sum, { cents }) => sum + cents, 0);
 
-export function billOf(facts: Facts): Bill {
+/** What the rows that are marked as paid come to. A summary may repeat a row, so each day counts once. */
+function paidInRows(rows: Row[]): number {
+  const paid = rows.flatMap(({ date, amount }) =>
+    amount && date.isSettled ? [[date.day, amount] as const] : [],
+  );
+  const byDay = new Map(paid);
+  return byDay.size > 1 ? centsOf([...byDay.values()]) : 0;
+}
+
+export function billOf(facts: Facts, rows: Row[]): Bill {
   const largestFirst = (role: AmountRole): AmountMention[] =>
     amountsAs(facts, role).sort((a, b) => b.cents - a.cents);
   const principals =
@@ -65,7 +75,7 @@ export function billOf(facts: Facts): Bill {
     feeOnEachCents,
     interestCents,
     deductions: deductions.length > 0 ? [centsOf(deductions), deductions.at(-1)!.cents] : [],
-    paidCents: largestFirst('paid')[0]?.cents ?? 0,
+    paidCents: Math.max(largestFirst('paid')[0]?.cents ?? 0, paidInRows(rows)),
     bearsInterest: interestCents > 0 || (rate?.value ?? 0) > 0 || WITH_INTEREST.test(facts.text),
     isInterestFree: rate?.value === 0 || INTEREST_FREE.test(facts.text),
     hasAdjustments: deductions.length > 0 || amountsAs(facts, 'billLine').length > 0,

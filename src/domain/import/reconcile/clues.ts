@@ -1,6 +1,7 @@
 import type { AmountMention } from '../find/amountRoles';
 import { amountsAs, type Facts } from '../find/facts';
 import type { CountMention } from '../find/terms';
+import { textBefore } from '../text/spans';
 import { PAYMENT_AMOUNTS } from '../words/amounts';
 import { type CountKind, FOLLOWS_ON } from '../words/terms';
 import { type Bill, billOf } from './bill';
@@ -19,6 +20,7 @@ export interface Clues extends Facts {
 }
 
 const NEARBY = 50;
+const CLOSE_BY = 12;
 
 export const countsAs = ({ counts }: Facts, ...kinds: CountKind[]): CountMention[] =>
   counts.filter(({ kind, count }) => kinds.includes(kind) && count > 0);
@@ -27,8 +29,11 @@ export const isFirstPayment = ({ date }: Row): boolean => date.role === 'first' 
 export const isLaterPayment = ({ date }: Row): boolean =>
   date.role === 'next' || date.role === 'last' || (date.number ?? 1) > 1;
 
-function checkoutRowOf({ dates }: Facts, rows: Row[]): Row | undefined {
-  const today = rows.filter((row) => row.date.form === 'now' && !isLaterPayment(row));
+function checkoutRowOf({ dates, amounts }: Facts, rows: Row[]): Row | undefined {
+  // "$35 fee (charged today)" dates the fee alone.
+  const isOfFee = ({ amount, start }: Row): boolean =>
+    !amount && amounts.some(({ role, end }) => role === 'fee' && end < start && start - end < CLOSE_BY);
+  const today = rows.filter((row) => row.date.form === 'now' && !isLaterPayment(row) && !isOfFee(row));
   // A due date has no row only when its amount is zero: "Due today $0.00".
   const rowDates = new Set(rows.map(({ date }) => date));
   const paysNothing = dates.some((date) => date.form === 'now' && date.role === 'due' && !rowDates.has(date));
@@ -51,8 +56,18 @@ function beforeTheRest(facts: Facts): AmountMention | undefined {
   return amount && amount.role !== 'each' && PAYMENT_AMOUNTS.includes(amount.role) ? amount : undefined;
 }
 
-export function cluesFrom(facts: Facts): Clues {
-  const rows = findRows(facts);
+/** A table's running balance or part of a payment can equal a few of its rows, but is no total. */
+function withoutOtherColumns(facts: Facts, rows: Row[]): Facts {
+  const isOtherColumn = (amount: AmountMention): boolean =>
+    amount.role === 'unlabelled' &&
+    /D_*(?:\tA_*)+\t$/.test(textBefore(facts.text, amount.start, 80)) &&
+    !rows.some((row) => row.amount === amount);
+  return { ...facts, amounts: facts.amounts.filter((amount) => !isOtherColumn(amount)) };
+}
+
+export function cluesFrom(found: Facts): Clues {
+  const rows = findRows(found);
+  const facts = withoutOtherColumns(found, rows);
   const checkoutRow = checkoutRowOf(facts, rows);
   const paidCount = facts.counts.find(({ kind }) => kind === 'paid')?.count;
   const opening =
@@ -62,5 +77,5 @@ export function cluesFrom(facts: Facts): Clues {
     rows.find((row) => isFirstPayment(row) && row.amount?.role !== 'each')?.amount ??
     beforeTheRest(facts) ??
     onlyPaid(facts, rows, paidCount);
-  return { ...facts, rows, bill: billOf(facts), checkoutRow, opening, paidCount };
+  return { ...facts, rows, bill: billOf(facts, rows), checkoutRow, opening, paidCount };
 }

@@ -53,7 +53,8 @@ function byDivision(clues: Clues): CountOption[] {
   const [each] = amountsAs(clues, 'each');
   const total = clues.bill.repayable ?? clues.bill.principal ?? clues.bill.balance;
   if (!each || !total || countsAs(clues, 'all').length > 0) return [];
-  return [0, clues.opening?.cents ?? 0].map((paid) => ({
+  const paidOfTotal = total === clues.bill.balance ? [0] : [0, clues.opening?.cents ?? 0];
+  return paidOfTotal.map((paid) => ({
     count: Math.round((total.cents - paid) / each.cents),
     weight: WEIGHTS.needsProof - 1,
   }));
@@ -92,10 +93,10 @@ function seemsOpeningExtra(clues: Clues, each?: AmountMention): boolean {
   if (!opening || opening.cents === each?.cents) return false;
   if (each && Math.abs(opening.cents - each.cents - bill.oneOffFeeCents) < ODD_CENTS) return false;
   if (opening.role === 'deposit' || (!each && bill.balance && !bill.principal)) return true;
-  if (opening.role === 'first' || checkoutRow?.date.role === 'first') return false;
   const startsLater =
     checkoutRow && rows.some(({ date }) => date.role === 'first' && date.day > checkoutRow.date.day);
-  return Boolean(startsLater || each);
+  const isCalledFirst = opening.role === 'first' || checkoutRow?.date.role === 'first';
+  return Boolean(startsLater || (each && !isCalledFirst));
 }
 
 /** "3 more payments" come after those that are made, which is one unless the text says otherwise. */

@@ -6,7 +6,7 @@ import type { Clues } from './clues';
 import { finding, type Findings } from './findings';
 import { bestSplit, type Split } from './split';
 import { type Timing, timingOf } from './timing';
-import { statedTotal } from './total';
+import { statedTotal, UNKNOWN_TOTAL } from './total';
 
 /** Each payment's amount, if the stated ones add up to the total exactly. */
 function amountsOf({ count, each, firstCents, lastCents, total }: Split): number[] | undefined {
@@ -41,7 +41,9 @@ function unevenSchedule(split: Split, { firstDate, interval, restart }: Timing):
 export function describedPlan(clues: Clues): Findings {
   const split = bestSplit(clues);
   const timing = timingOf(clues, split);
-  const total = split?.total ?? statedTotal(clues.bill);
+  const stated = split?.total ?? statedTotal(clues.bill);
+  // With an interval but no count, an amount without a label may as well be the payment.
+  const total = !split && timing.interval && stated.source?.role === 'unlabelled' ? UNKNOWN_TOTAL : stated;
   const payments = split && unevenSchedule(split, timing);
   return {
     amountCents: finding(total.cents, total.source ?? split?.each),

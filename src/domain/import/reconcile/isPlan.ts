@@ -12,6 +12,7 @@ import {
   ONE_TIME_CODE,
   OTHER_NEWS,
   PAID_WITH,
+  PAYMENT_PLAN_WORD,
   PLAN_WORD,
   REMINDS,
   UNDONE,
@@ -119,8 +120,11 @@ function showsCredit(reading: Reading): boolean {
 
 /** Whether the terms that were read are those of a plan that the person has taken on. */
 export function isPlan(clues: Clues, folded: string, plan: Findings, lender?: LenderMention): boolean {
+  // "$65 a month until your balance is paid" has neither a total nor a count.
+  const isOpenEnded = !plan.count && plan.firstDate && plan.interval && PAYMENT_PLAN_WORD.test(clues.text);
   const hasTerms =
-    plan.amountCents ?? (plan.count && (plan.firstDate ?? (lender && !amountsAs(clues, 'unrelated')[0])));
+    plan.amountCents ??
+    (plan.count ? (plan.firstDate ?? (lender && !amountsAs(clues, 'unrelated')[0])) : isOpenEnded);
   if (!hasTerms || (!plan.firstDate && ONE_TIME_CODE.test(clues.text))) return false;
   const reading = { clues, folded, plan, lender, confirmedAt: CONFIRMS.exec(clues.text)?.index };
   return !isUndone(reading) && !isAdvert(reading) && !isAboutOnePayment(reading) && showsCredit(reading);

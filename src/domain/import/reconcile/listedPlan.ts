@@ -1,5 +1,6 @@
 import { daysBetween } from '../../dates/day';
 import { sumCents } from '../../money/sums';
+import { TWO_HALVES } from '../words/terms';
 import { finalPrice } from './bill';
 import { type Clues, countsAs } from './clues';
 import { dayFinding, finding, type Findings } from './findings';
@@ -35,6 +36,8 @@ function totalOf(clues: Clues, entries: Entry[]): CheckedTotal {
 function matchesStatedCount(clues: Clues, length: number): boolean {
   const all = countsAs(clues, 'all').map(({ count }) => count);
   if (all.includes(length) || (clues.opening?.role === 'deposit' && all.includes(length - 1))) return true;
+  if (length === 2 && clues.counts.length === 0 && clues.rows.length === 2)
+    return TWO_HALVES.test(clues.text);
   const isRest = countsAs(clues, 'more').some(({ count }) => count + (clues.paidCount ?? 1) === length);
   return isRest && all.every((count) => count < length);
 }
@@ -48,7 +51,7 @@ function looksPartial(clues: Clues, entries: Entry[]): boolean {
   });
   const isNext = entries.map(({ row }) => row?.date.role === 'next');
   const startsLate = isNext[0] && clues.paidCount !== 0 && clues.opening !== undefined;
-  const stopsAtNext = entries.length === 2 && isNext[1];
+  const stopsAtNext = entries.length === 2 && (isNext[1] || entries[1]!.row?.date.role === 'first');
   const term = clues.planLengths[0]?.interval;
   return (
     skips ||

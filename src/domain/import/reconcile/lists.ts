@@ -40,10 +40,10 @@ function distinctRows(rows: Row[]): Row[] {
 }
 
 /** Gives bare dates the stated payment, or equal shares of what the other rows leave of the total. */
-function entriesOf(clues: Clues, rows: Row[]): Entry[] {
+function entriesOf(clues: Clues, rows: Row[], unlistedCents = 0): Entry[] {
   const each =
     amountsAs(clues, 'each')[0] ??
-    (EQUAL_PAYMENTS.test(clues.text) && !finalPrice(clues.bill) ? clues.opening : undefined);
+    (!finalPrice(clues.bill) && EQUAL_PAYMENTS.test(clues.text) ? clues.opening : undefined);
   const [last] = amountsAs(clues, 'last');
   const entries = rows.map((row, index): Entry => {
     const isOpening = index === 0 && (row === clues.checkoutRow || row.date.role === 'first');
@@ -51,7 +51,9 @@ function entriesOf(clues: Clues, rows: Row[]): Entry[] {
     return { row, date: row.date.day, amountCents: (row.amount ?? stated ?? each)?.cents };
   });
   const bare = entries.filter((entry) => !hasAmount(entry));
-  const share = ((finalPrice(clues.bill)?.cents ?? 0) - sumCents(entries.filter(hasAmount))) / bare.length;
+  const share =
+    ((finalPrice(clues.bill)?.cents ?? 0) - unlistedCents - sumCents(entries.filter(hasAmount))) /
+    bare.length;
   if (share > 0 && Number.isInteger(share)) for (const entry of bare) entry.amountCents = share;
 
   // "At checkout" was taken for today, but the other dates may show that it was earlier.
@@ -80,8 +82,12 @@ function withOpening(clues: Clues, entries: Entry[]): List[] {
   const second = entries[0]!.date;
   const step = stepOf(clues, entries) ?? clues.intervals[0]?.interval;
   const purchase = clues.dates.find(({ role, day }) => role === 'purchase' && day < second);
-  const date = purchase?.day ?? (step && nthDate(second, step, -1));
-  return amountCents > 0 && date ? [{ entries: [{ date, amountCents }, ...entries] }] : [];
+  // Days that are counted from today show that the plan began today.
+  const began = entries[0]!.row!.date.form === 'counted' ? clues.writtenOn : undefined;
+  const date = purchase?.day ?? began ?? (step && nthDate(second, step, -1));
+  if (amountCents <= 0 || !date) return [];
+  const rows = entries.map(({ row }) => row!);
+  return [{ entries: [{ date, amountCents }, ...entriesOf(clues, rows, amountCents)] }];
 }
 
 /** Every list that the rows could be. */

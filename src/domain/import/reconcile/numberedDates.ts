@@ -54,12 +54,14 @@ export function numberedDates(clues: Clues, split?: Split): NumberedDate[] {
   if (numbered.length > 0) return numbered.sort((a, b) => a.number - b.number);
 
   // With no numbered date, the earliest is the last one paid or the next one due.
-  const [date] = rows
+  const [row] = rows
     .filter(
       ({ date, amount }) => date.role !== 'unlabelled' || !amount || amount.cents === split?.each?.cents,
     )
-    .map((row) => row.date)
-    .filter(({ form, role }) => form !== 'now' && role !== 'next' && role !== 'last')
-    .sort((a, b) => compareDays(a.day, b.day));
-  return date ? [{ date, number: (date.isSettled ? clues.paidCount : next) || 1 }] : [];
+    .filter(({ date: { form, role } }) => form !== 'now' && role !== 'next' && role !== 'last')
+    .sort((a, b) => compareDays(a.date.day, b.date.day));
+  if (!row) return [];
+  const { date, amount } = row;
+  const isOpening = amount?.role === 'deposit' || amount?.role === 'first';
+  return [{ date, number: isOpening ? 1 : (date.isSettled ? clues.paidCount : next) || 1 }];
 }

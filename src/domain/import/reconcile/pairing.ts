@@ -134,7 +134,7 @@ export function pickPaymentColumn(text: string, pairs: Pairs, runs: Figure[][]):
         .get(amount)
         ?.slice(0, MOST_COLUMNS)
         .filter(({ start }) => !text.slice(date.end, start).includes('\n')) ?? [];
-    return date.start < amount.start && cells.length > 2 ? [{ date, cells }] : [];
+    return date.start < amount.start && cells.length > 1 ? [{ date, cells }] : [];
   });
   const top = table[0]?.cells.map(({ cents }) => cents);
   if (!top || table.length < 2 || table.some(({ cells }) => cells.length !== top.length)) return;

@@ -40,10 +40,14 @@ export function findRows({ text, dates, amounts }: Facts): Row[] {
     date.role === 'unlabelled'
       ? listed.has(date) || SAME_AGAIN.test(textBefore(text, date.start, 30))
       : PAYMENT_DATES.includes(date.role);
+  // The day on which a loan is paid out is not that of a payment.
+  const isPayout = ({ role, cents }: AmountMention): boolean =>
+    role === 'unlabelled' && amounts.some((loan) => loan.role === 'financed' && loan.cents === cents);
 
   return dates.flatMap((date): Row[] => {
     const amount = pairs.get(date);
-    if (amount ? amount.cents === 0 : !isDueDate(date)) return [];
+    if (amount ? amount.cents === 0 || (date.form === 'now' && isPayout(amount)) : !isDueDate(date))
+      return [];
     const beside = sideways.size === 0 && amount ? amount : date;
     return [{ date, amount, start: Math.min(date.start, beside.start), end: Math.max(date.end, beside.end) }];
   });

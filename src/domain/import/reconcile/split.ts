@@ -36,6 +36,7 @@ function regularPayments(clues: Clues): RegularPayment[] {
     const isDated = amount.role !== 'last' && clues.rows.some((row) => row.amount === amount);
     return amount.role === 'payment' || isDated ? WEIGHTS.dated : WEIGHTS.needsProof;
   };
+  const isStated = amountsAs(clues, 'each').length > 0;
   return amountsAs(
     clues,
     'each',
@@ -48,6 +49,7 @@ function regularPayments(clues: Clues): RegularPayment[] {
     'remaining',
     'price',
   )
+    .filter((amount) => !isStated || amount.role === 'each' || amount !== clues.opening)
     .slice(0, MOST_PAYMENTS_TRIED)
     .map((each) => ({ each, weight: weightOf(each) }));
 }

@@ -1,7 +1,7 @@
 import { FILLER, QUALIFIER } from '../words/common';
 import { allMatches, pattern } from './phrases';
 import { lastSentenceStart, SENTENCE_END } from './sentences';
-import { type Mark, type Span, textBefore } from './spans';
+import { byStart, type Mark, type Span, spanOf, textBefore } from './spans';
 
 /** The words around a figure that say what it is. */
 export interface Label {
@@ -26,6 +26,8 @@ const CLAUSE_BREAK = /[,;(+=\t]| - | (?:and|then|plus|with|y|e|mas|mais|luego) /
 // Amounts with their labels after them: "$50 paid   $150 owing".
 const CAPTIONED = /^(?:A_* [a-z ]+(?:\tA_* [a-z ]+)+|A_*\t[a-z ]+)$/;
 const CAPTION = /A_*\s([a-z ]+)/;
+// "Total (incl. $5 tax) $60" is still a total.
+const BRACKETED_FIGURE = /\((?:inc|with|after)[^()\nA]*A[^()\n]*\)(?=[:\s]*$)/;
 const EVERY_FILLER = new RegExp(FILLER.source, 'g');
 const EVERY_QUALIFIER = new RegExp(QUALIFIER.source, 'g');
 const END_OF_AFTER = pattern`${SENTENCE_END.source}|\n`;
@@ -58,7 +60,7 @@ export function columnHeadings(text: string): Map<number, string> {
 }
 
 function wordsBefore(text: string, start: number, mark: Mark): string {
-  let window = textBefore(text, start, REACH);
+  let window = textBefore(text, start, REACH).replace(BRACKETED_FIGURE, '');
   const previous = window.lastIndexOf(mark);
   if (previous >= 0) {
     // The rest of the previous figure's clause is about that figure.
@@ -91,12 +93,27 @@ export function labeller(text: string, headings: Map<number, string>): (figure: 
   };
 }
 
+/** The roles that a row of headings names, from left to right. Of two phrases that overlap, the longer counts. */
+export function rolesInOrder<Role>(headings: string, vocabulary: RoleWords<Role>[]): Role[] {
+  const named = vocabulary
+    .flatMap(({ role, before }) =>
+      before ? allMatches(before, headings).map((match) => ({ role, ...spanOf(match) })) : [],
+    )
+    .sort((a, b) => byStart(a, b) || b.end - a.end);
+  let done = 0;
+  return named.flatMap(({ role, start, end }) => {
+    if (start < done) return [];
+    done = end;
+    return [role];
+  });
+}
+
 /** The role whose phrase is nearest. A label that touches the figure beats the words after it. */
 export function roleOf<Role>(label: Label, vocabulary: RoleWords<Role>[]): Role | undefined {
   const hasWordsBefore = /[a-zI]/.test(label.before);
   let nearest: { role: Role; end: number; length: number } | undefined;
-  for (const { role, before } of vocabulary) {
-    const match = hasWordsBefore && before && allMatches(before, label.before).at(-1);
+  for (const { role, before } of hasWordsBefore ? vocabulary : []) {
+    const match = before && allMatches(before, label.before).at(-1);
     if (!match) continue;
     const { length } = match[0];
     const end = match.index + length;

@@ -22,14 +22,16 @@ export const pattern = (source: TemplateStringsArray, ...fragments: Fragments): 
 
 const globalTwins = new Map<RegExp, RegExp>();
 
-/** Every match. Spreading `matchAll` would copy the expression on each call. */
-export function allMatches(expression: RegExp, text: string): RegExpExecArray[] {
+/** The match that follows another. `matchAll` would copy the expression on each call. */
+export function matchAfter(expression: RegExp, match: RegExpExecArray): RegExpExecArray | null {
   let twin = globalTwins.get(expression);
   if (!twin) globalTwins.set(expression, (twin = new RegExp(expression.source, 'g')));
+  twin.lastIndex = match.index + (match[0].length || 1);
+  return twin.exec(match.input);
+}
+
+export function allMatches(expression: RegExp, text: string): RegExpExecArray[] {
   const matches: RegExpExecArray[] = [];
-  for (let match = twin.exec(text); match; match = twin.exec(text)) {
-    matches.push(match);
-    if (match[0] === '') twin.lastIndex++;
-  }
+  for (let match = expression.exec(text); match; match = matchAfter(expression, match)) matches.push(match);
   return matches;
 }

@@ -22,6 +22,7 @@ export const INTERVAL = 'I_*';
 export const PERCENT = 'P_*';
 
 function overwrite(text: string, spans: Span[], filler: (length: number) => string): string {
+  if (spans.length === 0) return text;
   let result = '';
   let done = 0;
   for (const { start, end } of [...spans].sort(byStart)) {

@@ -5,7 +5,7 @@ const WIDTHS = { least: 44, most: 62 };
 const LONG_WORD = 12;
 const NEVER_WRAPS =
   /\t|(?<!\b(?:jan|feb|aug|sept?|oct|nov|dec|rs))[.!?:]$|^(?:from|to|date|sent|subject|de|para|asunto|assunto):/;
-const STARTS_AN_ITEM = /^[a-z ]{1,25}:|^- /;
+const STARTS_AN_ITEM = /^[a-z ]{1,25}:|^total [^.]{1,40}:|^- /;
 const ENDS_A_ROW = /\d[.,]\d\d(?: ?€)?(?: [a-z]+)?$(?<! (?:on|in|at|to|for|and|is|each|every|per|due))/;
 const ENDS_MID_PHRASE = pattern`(?:,| ${anyOf`
   of, the, a, an, and, on, in, at, to, for, from, with, by, is, are, be, will, your, every, then, into, first

@@ -91,7 +91,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
   },
   {
     role: 'interest',
-    before: phrases`interest(?: charges?| amount| payable)?, finance charges?, (?:cost of|charge for) (?:credit|borrowing), intereses, juros, coste del credito`,
+    before: phrases`interest(?: charges?| amount| payable)?, (?:finance|credit) charges?, (?:fees|interest|charges) (?:comes? to|adds? up to), (?:cost of|charge for) (?:credit|borrowing), intereses, juros, coste del credito`,
     after: following`(?:in |of |de )?(?:total )?(?:interest(?!.free)|finance charge|intereses|juros)`,
   },
   {
@@ -101,7 +101,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
       (?:you(?:'ll| will)?|to) (?:repay|pay back), (?:amount )?repayable, total (?:cost|sale price|owed|repaid), (?:in (?:all|total)|altogether),? you(?:'ll| will)? pay
       total (?:with|including|incl\.?) (?:interest|fees?), total (?:a (?:pagar|devolver|prazo)|adeudado|com juros|con intereses), montante total[a-z ]*, pagaras en total
     `,
-    after: following`(?:in total |total )?(?:to repay|repayable), (?:in all|altogether|overall|all.in), (?:with|including) interest`,
+    after: following`(?:in total |total )?(?:to repay|repayable), (?:in all|altogether|all told|overall|all.in), (?:with|including) interest`,
   },
   {
     role: 'promotional',
@@ -112,13 +112,13 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
     role: 'financed',
     before: phrases`
       (?:total |amount )?financed(?: amount)?, (?:loan|plan|credit|finance|booking) (?:amount|total|value), amount of credit, principal, borrow(?:ed|ing)
-      (?:loan|plan|credit) (?:of|for), (?:your|patient) (?:portion|share|responsibility), financiad[oa], (?:prestamo|credito|emprestimo|financiamento) de
+      (?:loan|plan|credit) (?:of|for), deposited, disbursed, funded, lent(?: you)?, (?:we|we've|have) (?:sent|transferred)(?: you)?(?= $), paid out, depositamos, (?:your|patient) (?:portion|share|responsibility), financiad[oa], (?:prestamo|credito|emprestimo|financiamento) de
     `,
-    after: following`loan, financed, (?:payment )?plan`,
+    after: following`loan, financed, (?:payment )?plan, on your behalf, (?:has been |was )?(?:deposited|disbursed|paid out)`,
   },
   {
     role: 'deposit',
-    before: phrases`${DEPOSIT}(?: paid| due| amount| received)?(?: ${DATE})?`,
+    before: phrases`${DEPOSIT}(?: paid| due| amount| received| of)?(?: ${DATE}| \((?:paid|due) (?:on )?${DATE}\))?`,
     after: following`down, (?:as an? |de |cash )?${DEPOSIT}`,
   },
   {
@@ -133,11 +133,11 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
     role: 'each',
     before: phrases`
       ${PAYMENTS}(?: [a-zI_-]+){0,3}? (?:of|de|at), ${NUMBER} (?:[a-zI_-]+ ){0,3}${PAYMENTS}(?=[ :\t(]*$), ${PAYMENTS} (?:are|will be)(?= $)
-      ${NUMBER} ?x(?: ${INTERVAL}| sem juros)?(?: de| of)?(?= *$), (?<!${PAYMENT} )${NUMBER} (?:more |further |others? |lots |${INTERVAL} |months |meses |mas |msi )?(?:of|at|de)(?= +$)
+      ${NUMBER} ?x(?: ${INTERVAL}| sem juros)?(?: de| of)?(?= *$), ${NUMBER}(?<!${PAYMENT} ${NUMBER}) (?:more |further |others? |lots |${INTERVAL} |months |meses |mas |msi )?(?:of|at|de)(?= +$)
       ${INTERVAL} (?:${PAYMENT}|amount)s?, ${INTERVAL}(?=[ :\t\n]*$), (?:each|per|regular|recurring|cada|por) ${PAYMENT}, each(?=[ :\t\n]*$)
-      emi(?: amount| amt)?, amount of (?:each )?payments?, (?:instal?lment|repayment) amount, (?<!(?:next|${ORDINAL}|${LAST}) )(?:instal?lment|repayment|cuota|parcela)(?=[:\t]\s?$), (?:valor|importe|monto) d[ae] (?:la |cada )?${PAYMENT}, mensualidad, mensalidade
+      emi(?: amount| amt)?, amount of (?:each )?payments?, (?:instal?lment|repayment) amount, (?:instal?lment|repayment|cuota|parcela)(?<!(?:next|${ORDINAL}|${LAST}) [a-z]+)(?=[:\t]\s?$), (?:valor|importe|monto) d[ae] (?:la |cada )?${PAYMENT}, mensualidad, mensalidade
     `,
-    after: following`each, apiece, ${INTERVAL}, x ?\d+, per ${PAYMENT}, ${PAYMENTS}, cada(?: un[oa]| uma?)?, c/u, a time, p/?m`,
+    after: following`each, apiece, ${INTERVAL}, on the ${ORDINAL} (?:day )?of ${INTERVAL}, x ?\d+, per ${PAYMENT}, ${PAYMENTS}, cada(?: un[oa]| uma?)?, c/u, a time, p/?m`,
   },
   {
     role: 'first',
@@ -151,7 +151,7 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
   },
   {
     role: 'paid',
-    before: phrases`(?:total |amount )?paid(?: so far| to date)?, charged, received, collected, took, taken, pagad[oa], pagaste, cobrad[oa], cobramos, pagou`,
+    before: phrases`(?:(?<!order )total |amount )?paid(?: so far| to date)?, charged, received, collected, took, taken, pagad[oa], pagaste, cobrad[oa], cobramos, pagou`,
     after: following`(?:has been |was |is |already )?(?:paid|charged|collected|taken|pagad[oa]s?|pag[oa]s?)`,
   },
   {
@@ -163,14 +163,14 @@ export const AMOUNT_WORDS: RoleWords<AmountRole>[] = [
   },
   {
     role: 'total',
-    before: phrases`total(?:l?ing|s)?(?: (?:order|purchase))?(?: amount| price| value)?, (?:valor|importe|monto) total, total d[aeo]l? (?:la |tu )?(?:compra|pedido), comes to, came to, the full`,
+    before: phrases`total(?:l?ing|s)?(?: (?:order|purchase))?(?: amount| price| value)?, (?:valor|importe|monto) total, total d[aeo]l? (?:la |tu )?(?:compra|pedido), comes? to, came to, adds? up to, makes(?= $), suma, the full`,
     after: following`(?:in |en |no )?total`,
   },
   {
     role: 'price',
     before: phrases`
-      (?:purchase|order|transaction|txn|booking|basket|cart|invoice|bill|treatment|original)(?: amount| value| price| of| for(?= $)|(?=[: \t\n]*$)), price, cost, you owe us, spent, spend of, worth
-      paid of, (?:out )?of(?<=^ of)(?= $), (?:compra|pedido)(?: [a-z]+)? (?:de|por)(?= $), (?:valor|importe|monto) d[aeo]l? (?:la |tu )?(?:compra|pedido), no valor de, precio, preco
+      (?:purchase|order|transaction|txn|booking|basket|cart|invoice|bill|treatment|original|budget)(?: amount| value| price| of| for(?= $)|(?=[: \t\n]*$)), price, cost, you owe us, spent, spend of, worth
+      paid of, (?:out )?of(?<=^ of)(?= $), (?:compra|pedido)(?: [a-z]+)? (?:de|por)(?= $), (?:valor|importe|monto) d[aeo]l? (?:la |tu )?(?:compra|pedido), no valor de, por (?:un )?(?:importe|valor|monto) de, precio, preco
     `,
     after: following`(?:[a-z&'-]+ ){0,4}?(?:order|purchase|booking|spend|charge|transaction|txn), (?:spent )?at(?! ${PERCENT}), (?:is |was |has been )?(?:split|spread|divided), (?:in|into|over|em|en) ${NUMBER}(?! (?:day|week))`,
   },

@@ -76,7 +76,7 @@ export const FILLER = phrases`due, date, amount, on, by, of, el, em, de, dia, ve
 
 /** Remarks inside a label that would otherwise pass for it: "Total (incl. tax)", "no interest". */
 export const QUALIFIER = pattern`\b${anyOf`
-  (?:incl?\.?|includes|including|inclusive of|with|after|before|con|com|incluye|incluindo) (?:[a-z&]+ ){0,3}?(?:tax(?:es)?|vat|gst|iva|fees?|interest|shipping|delivery|discounts?|intereses|juros|envio|frete)(?: (?:and|&) [a-z]+)?(?! of)(?=[):,\t\n]| [(D])
+  (?:incl?\.?|includes|including|inclusive of|with|after|before|con|com|incluye|incluindo) (?:[a-z&]+ ){0,3}?(?:tax(?:es)?|vat|gst|iva|fees?|interest|shipping|delivery|discounts?|down.?payment|deposit|entrada|enganche|intereses|juros|envio|frete)(?: (?:and|&) [a-z]+)?(?! of)(?=[):,\t\n]| [(D])
   (?:no|zero|without|sin|sem|P_*) (?:extra |hidden |late |added )?(?:interest|fees?|interes(?:es)?|juros|comision(?:es)?)(?: or fees)?
   (?:interest|fee).free, free (?:shipping|delivery), no.cost
 `}`;

@@ -1,7 +1,7 @@
 import type { RoleWords } from '../text/labels';
 import { anyOf, pattern, phrases } from '../text/phrases';
 import { AMOUNT, INTERVAL } from '../text/spans';
-import { following, numberedWords, ORDINAL, PAYMENT, PAYMENTS, wordTable } from './common';
+import { anyKeyOf, following, numberedWords, ORDINAL, PAYMENT, PAYMENTS, wordTable } from './common';
 
 export const MONTHS = numberedWords(`
   january jan enero ene janeiro, february feb febrero fevereiro fev, march mar marzo marco, april apr abril abr,
@@ -16,7 +16,10 @@ export const WEEKDAYS = numberedWords(`
 
 /** "On the 1st of each month, from April": the day and the month are said apart. */
 export const DAY_OF_EACH_MONTH = pattern`\b(\d\d?)(?:st|nd|rd|th)? (?:day )?(?:of|de) (?:each|every|the|cada) (?:month|mes)\b|\b(?:month(?:ly)?,? on the|todo dia) (\d\d?)(?!\d)`;
-export const STARTING = anyOf`from, starting, beginning, commencing, starts?, begins?, a partir de, desde`;
+export const STARTING = anyOf`from, starting, beginning, commencing, starts?, begins?, a partir de, desde, month[,:]`;
+
+/** "This Friday". The group is the weekday. */
+export const COMING_WEEKDAY = pattern`\bthis (?:coming )?(${anyKeyOf(WEEKDAYS)})\b`;
 
 export const DAYS_FROM_TODAY = wordTable([
   ["today today's tonight hoy hoje", 0],
@@ -28,12 +31,13 @@ export const DAYS_FROM_TODAY = wordTable([
 const NOW_IN_PLACE = anyOf`
   (?<=A_{1,14} (?:(?:is |was )?(?:due|paid|charged|taken|payable) )?(?:just )?[a-z]+), (?<=(?:^|due |pay |paid |charged |payable |[\n\t])[a-z]+)(?=[: \t\n]{1,2}A)
   (?<=(?:first|1st) (?:${PAYMENT} |one )?(?:is )?(?:due |paid |taken )?(?:just )?now), (?<=(?:starting|starts|beginning|account|card) (?:just )?now)
+  (?<=(?:half|third|quarter|mitad|metade|tercio|terco|cuarto|primer[oa]|primeir[oa]) [a-z]+)
 `;
 
 /** The moment of purchase. */
 export const AT_CHECKOUT = anyOf`
   (?:at|during) (?:the )?(?:checkout|check-out|(?:time of )?purchase|till|register|counter|signing|point of sale), up.?front
-  on the day of purchase, when you (?:ordered|checked out|placed (?:the|your) order), straight away, right away, immediately
+  on the day of purchase, (?:the|that) same day(?! (?:of|each|every|next|in|as|I|deliver|ship)), when you (?:ordered|checked out|placed (?:the|your) order), (?:a moment|moments) ago, straight away, right away, immediately
   al (?:comprar|momento(?: de la compra)?), en el momento de la compra, no (?:ato|momento)(?: da compra)?
   (?:(?:just )?now|ahora|agora)${NOW_IN_PLACE}, this (?:morning|afternoon|evening)
 `;
@@ -57,7 +61,7 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
     before: withNoAmountAfter`
       deliver(?:y|ed|s)?, arriv(?:es?|ing|al), ship(?:s|ping), dispatch, eta, expected, pick.?up, collect(?:ion)? (?:from|in store), ready (?:by|on|for), fitting, installation
       appointment, cleaning, visit, check.?(?:in|up), check.out(?=:), depart(?:s|ure|ing)?, flight, travel dates?, event, returns?, warranty, renews?, birth
-      statement(?: closing)? date, closing date, as (?:of|at), printed, updated, exp(?:iry)?(?=[ .:]*$), valid (?:until|thru|through), (?:offer|sale) ends
+      statement(?: closing)? date, closing date, as (?:of|at), printed, updated, (?<!promo )exp(?:iry)?(?=[ .:]*$), valid (?:until|thru|through), (?:offer|sale) ends
       nothing(?: [a-z]+){0,4}, no (?:[a-z]+ )?(?:payments?|money|deposit|charge)(?: [a-z]+){0,3}, (?:won't|not) (?:be )?(?:pay|charged?)[a-z ]*
       entrega, llega(?:ra)?, chega, previs(?:ao|t[ao]), nada, no pagas
     `,
@@ -67,7 +71,7 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
     role: 'deadline',
     before: phrases`
       (?:paid|pay|repaid|repay|cleared|clear|settled?)(?: [a-zA_]+){0,4}? (?:in full|off)(?: on or)?(?: by| before| within)?, pay.?off (?:date|by), deadline, pay.in.full date
-      (?:promo(?:tion(?:al)?)?|offer|interest.free|deferr[a-z]+|plan)(?: [a-z]+){0,2} (?:ends?|ending|expires?|expir[a-z]+|until|through)(?: date)?
+      (?:promo(?:tion(?:al)?)?|offer|interest.free|deferr[a-z]+|plan)(?: [a-z]+){0,2} (?:ends?|ending|runs out|exp|expires?|expir[a-z]+|until|through)(?: date)?
       expires?, expiration(?: date)?, expiry date, until, (?:promocion|promocao)[a-z ]*, antes del?
     `,
   },
@@ -76,7 +80,7 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
     before: withNoAmountAfter`
       (?:order|purchase|transaction|txn|trans|invoice|booking|sale|agreement|contract|loan|receipt) date, date of (?:purchase|order|sale|transaction|service|agreement)
       ordered, purchased, bought, placed, booked, created, opened, signed, issued, approved, confirmed, shipped, dispatched, spent, converted, moved to ${INTERVAL}, disbursed
-      (?:purchase|order|transaction|txn|spend)(?: [a-z]+){0,3} (?:on|made|dated), (?:purchase|order)(?: of ${AMOUNT})? (?:at|from|with) [a-z&' -]{2,40} on(?= $), (?<!(?:due|payment of|pay) )(?:${AMOUNT} at|(?:pay|over|in|used?) [a-z\d ]{1,12} at) [a-z&' -]{2,40} on(?= $)
+      (?<!A_* (?:for|on|towards) (?:[a-z]+ ){1,4})(?:purchase|order|transaction|txn|spend)(?: [a-z]+){0,3} (?:on|made|dated), (?:purchase|order):? ${AMOUNT} on, for ${AMOUNT} on(?<!(?:${PAYMENT}|due|charged|card) for .*), (?:purchase|order)(?: of ${AMOUNT})? (?:at|from|with) [a-z&' -]{2,40} on(?= $), (?<!(?:due|payment of|pay) )(?:${AMOUNT} at|(?:pay|over|in|used?) [a-z\d ]{1,12} at) [a-z&' -]{2,40} on(?= $)
       (?:fecha|data) d[aeo]l? (?:la )?(?:compra|pedido|operacion|transacao), (?:feito|feita|realizad[oa]|aprovad[oa]) (?:em|el), compra(?:do)? (?:del?|em|el)(?= $)
     `,
   },
@@ -90,11 +94,11 @@ export const DATE_WORDS: RoleWords<DateRole>[] = [
   },
   {
     role: 'next',
-    before: phrases`(?<!(?:from|starting|starts|beginning) )(?:next|upcoming|following|proxim[oa]s?|siguientes?|seguintes?)${ONE}, next up, coming up`,
+    before: phrases`(?<!(?:from|starting|starts|beginning):? )(?:next|upcoming|following|proxim[oa]s?|siguientes?|seguintes?)${ONE}, next up, coming up`,
   },
   {
     role: 'last',
-    before: phrases`(?:last|final|ultim[oa])${ONE}, end(?:s|ing)?(?= (?:on |date)|[: \t\n]*$), through, finish(?:es|ing)?, maturity, hasta, termina`,
+    before: phrases`(?:last|final|ultim[oa])${ONE}, end(?:s|ing)?(?= (?:on |date)|[: \t\n]*$), (?<!(?:went|go|goes|gone|came|put) )through, finish(?:es|ing)?, maturity, hasta, termina`,
   },
 ];
 
@@ -107,10 +111,16 @@ export const DUE = phrases`
 /** "Payment 2", "second instalment", "2 of 4", or a bare "2" that starts a row. One group holds the number. */
 export const PAYMENT_NUMBER = pattern`${anyOf`
   \b${PAYMENT} (?:no\.? ?|#)?(\d\d?)\b
-  \b(${ORDINAL})(?: ${PAYMENT}| one| of(?! (?:I|each|every|the month))| is| on| due|:|\t)
+  \b(${ORDINAL})(?: ${PAYMENT}| one| of(?! (?:I|each|every|the month))| is| on| due|:|\t|(?<=the [a-z]+) $)
   \b(\d\d?)(?: of | de |\/)\d\d?\b(?! (?:[a-z]+ )?(?:paid|made|complete|pag|left|remain))
   ^\s*#?(\d\d?)[.)\t ]\s*(?:A_*\s*)?$
 `}`;
+
+/** Ends the words before a payment's date, whatever else they mention. */
+export const PAID_ON = pattern`\b(?:paid|due|charged|payable)(?: on)?:? $`;
+
+/** Its number may also follow a date, in brackets. */
+export const NUMBER_AFTER = pattern`^[^D]*\((?:${PAYMENT} )?(\d\d?) of \d\d?\)`;
 
 export const SETTLED = phrases`
   (?<!(?:be|not|if|to) )(?:paid|charged|collected|taken|made|received|completed?|processed|settled|debited), took, done, pagad[oa], cobrad[oa], paga, pagaste

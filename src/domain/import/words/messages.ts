@@ -7,14 +7,14 @@ export const CONFIRMS = phrases`
   (?<!(?:pre-|pre|get |be |not |if |once |payment |payment is |pre |re ))(?:confirmed|approved), (?<!payment )confirm(?:ation|ing|s), you(?:'re| are) approved(?! (?:for up|to spend)), (?:is|are|been|you're|all) (?:now |all )?(?:set|booked|active|live|created|ready|in place|activated|finali[sz]ed|underway|sorted)
   (?:thanks?|thank you)(?:,? [a-z]+,?)? for (?:your (?:A_* )?(?:order|purchase|booking)|shopping|choosing|using|paying with|ordering), you(?:'ve| have)? (?:just )?(?:chose|chosen|picked|selected|split|spent|bought|flexed|borrowed|agreed|signed|financed)
   (?:is|was|been|now|we've|we) (?:now )?(?:split|spread|divided|converted|moved|financed), went through, (?:order|purchase) (?:placed|complete|successful), new plan, plan (?:created|started), as agreed, converted (?:in)?to
-  confirmad[oa], aprobad[oa], aprovad[oa], aprobamos, aprovamos, gracias por tu, obrigad[oa] pel[ao], elegiste, pagaste, compraste, se divid[a-z]+, dividid[oa], en marcha
+  confirmad[oa], aprobad[oa], aprovad[oa], aprobamos, aprovamos, gracias por tu, obrigad[oa] pel[ao], elegiste, has (?:elegido|comprado|dividido|financiado), escolheu, parcelou, pagaste, compraste, se divid[a-z]+, dividid[oa], en marcha
 `;
 
 /** The plan is over, or never began. */
 export const UNDONE = phrases`
   (?<!(?:are|is|be|get) )refunded, (?:a|your|the) (?:partial |full |A_* )?refund (?:of|for|from|has|is|was), refund (?:of|issued|processed|confirm[a-z]+|amount|received|approved), (?:issued|processed|received) (?:a|your) (?:partial |full |A_* )?refund
   (?:was|been|is|are|were|order|plan|we|we've) (?:now )?(?:cancell?ed|declined|voided|reversed|rejected|denied|unsuccessful), (?:couldn't|could not|can't|cannot|unable to|(?:weren't|not) able to) (?:be )?(?:approve|process|collect|take|offer|charge|complete)[a-z]*
-  (?:wasn't|not|not been) approved, (?:payment|instal?lment|emi) (?:has )?(?:failed|bounced|declined), (?:didn't|did not) go through, (?:is|now|are) (?:now )?(?:\d+ days )?(?:overdue|past due), you(?:'ve)? missed, (?:being|under) review(?:ed)?, savings? (?:plan|goal|pot)
+  (?:wasn't|not|not been) approved, (?:payment|instal?lment|emi) (?:has )?(?:failed|bounced|declined), (?:didn't|did not) go through, (?:is|now|are) (?:now )?(?:\d+ days )?(?:overdue|past due), you(?:'ve)? missed, (?:received|processed) your return, no longer due, (?:being|under) review(?:ed)?, (?:pick|choose|select) (?:one|an option|a plan) to continue, this is (?:only )?(?:a quote|an estimate), savings? (?:plan|goal|pot)
   (?:is|been|you've|you have|all|now|you're) (?:now |fully |all )?paid off, fully (?:re)?paid, (?:plan|loan) (?:is |has been )?(?:now )?(?:closed|finished|paid in full), (?:made|was) your (?:last|final) payment, (?:last|final) payment (?:made|received)!, all (?:\d+ |four )?payments (?:are )?complete
   reembols(?:ad[oa]|amos|o (?:de|por|procesado|emitido|aprobado|aprovado)), estorn[a-z]+, devolucion de, cancelad[oa], rechazad[oa], recusad[oa], negad[oa], em atraso, no pudimos, nao foi (?:possivel|aprovad[oa])
 `;
@@ -26,7 +26,7 @@ export const REMINDS = phrases`
 `;
 export const ONE_PAYMENT_NEWS = phrases`
   ${PAYMENT}(?: [a-z\dA_#&'()-]+){0,12}? (?:is|will be|was|has been) (?:now )?(?:due|scheduled for|paid|taken|charged|collected|debited|received|processed|successful), (?:received|got) your (?:${AMOUNT} )?${PAYMENT}
-  we(?:'ll| will) (?:collect|charge|take) ${AMOUNT}, ${PAYMENT} (?:received|successful), thanks? (?:you )?for your ${PAYMENT}, vence ${DATE}, recibimos tu pago, recebemos
+  we(?:'ll| will) (?:collect|charge|take) ${AMOUNT}, ${PAYMENT} (?:received|successful), thanks? (?:you )?for your ${PAYMENT}, auto.?pay (?:is|runs) ${DATE}, vence ${DATE}, recibimos tu pago, recebemos
 `;
 
 /** An offer, or a purchase not yet made. */
@@ -34,7 +34,7 @@ export const ADVERTISES = phrases`
   (?:shop|apply|buy|book|order|join|sign up|convert) (?:now|today|here)(?!,? pay), pre-?(?:approved|qualif[a-z]+|aprobad[oa]|aprovad[oa]), (?:you(?:'re| are)|is|be) eligible, check (?:your )?eligibility, you qualify
   (?:in|left in) your (?:cart|basket|bag), your (?:cart|basket|bag) is, how (?:does|it works), complete your (?:purchase|order|checkout), still (?:thinking|interested), limited.time, (?:sale|offer|deal) ends, ends (?:sunday|midnight|soon|tonight), this week(?:end)? only, use code, \d+% off
   (?:choose|select|pick|use) [a-z\d ]{2,25} at checkout, add to (?:cart|bag|basket), in stock, (?:or|from(?: just| only)?|for just|for only) (?:\d+|four|three) (?:[a-z-]+ )*payments, (?:split|spread) (?:any|the cost|your next), you (?:can|could) (?:now )?(?:pay|split|spread|shop|convert)(?! (?:it |this |them )?(?:early|off|ahead|extra|the rest|sooner|any))
-  (?<=^|[\n.!:] ?)(?:convert|split|spread) (?:your|it|this)(?! [a-z]+ (?:is|was)), click here to, to convert, subject to (?:credit )?(?:approval|status|eligibility), black friday, deals, anything, treat yourself, introducing, unlock, get it (?:now|today), spend up to, approved (?:for up )?to spend, choose (?:a|your) (?:payment )?plan, went up, increased
+  (?:convert|split|spread)(?<=(?:^|[\n.!:] ?)[a-z]+) (?:your|it|this)(?! [a-z]+ (?:is|was)), click here to, to convert, subject to (?:credit )?(?:approval|status|eligibility), black friday, big news, now (?:available )?at(?! checkout), (?:is|are|for) (?:just|only) \d+ (?:[a-z-]+ )?payments, deals, anything, treat yourself, introducing, unlock, get it (?:now|today), spend up to, approved (?:for up )?to spend, choose (?:a|your) (?:payment )?plan, went up, increased
   compra (?:ya|ahora), compre (?:ja|agora), aproveite, aprovecha, oferta, solicita, llevate, hasta \d+, ate \d+ ?x
 `;
 

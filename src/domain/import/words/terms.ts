@@ -1,7 +1,7 @@
 import type { Interval } from '../../dates/repeat';
 import { anyOf, pattern, phrases } from '../text/phrases';
 import { AMOUNT, DATE, INTERVAL, PERCENT } from '../text/spans';
-import { anyKeyOf, NUMBER, ORDINAL, PAYMENT, PAYMENTS, UNIT } from './common';
+import { anyKeyOf, NUMBER, numberedWords, ORDINAL, PAYMENT, PAYMENTS, UNIT } from './common';
 import { WEEKDAYS } from './dates';
 
 const WEEKDAY = anyKeyOf(WEEKDAYS);
@@ -20,7 +20,7 @@ export const NAMED_INTERVALS: [RegExp, Interval][] = [
   [phrases`quarterly, trimestral(?:es)?, trimestrais`, { months: 3 }],
   [phrases`bimestral(?:es)?, bimestrais`, { months: 2 }],
   [
-    phrases`(?<!semi-|bi-)monthly, mthly, pcm, mensual(?:es|mente)?, mensa(?:l|is|lmente), todo dia \d\d?, each of the (?:next|following) ${NUMBER} months, month by month, mes a mes`,
+    phrases`(?<!semi-|bi-)monthly, mthly, pcm, mensual(?:es|mente)?, mensa(?:l|is|lmente), todo dia \d\d?, each(?= of the (?:next|following) ${NUMBER} months), month by month, the month(?<=\d(?:st|nd|rd|th) of the month), (?:meses|faturas) (?:seguintes|siguientes), (?:proxim[oa]s|siguientes) (?:meses|faturas), mes a mes`,
     { months: 1 },
   ],
 ];
@@ -52,7 +52,7 @@ const DESCRIBED = anyOf`
 `;
 const FURTHER = anyOf`more, further, remaining, additional, other, subsequent, upcoming, future, later, following`;
 const THEN = anyOf`
-  ${FURTHER}, another, next, last, final, then(?: pay| make| by)?, followed by, plus, rest (?:in|over|as|across|is split into), (?:remainder|balance) (?:in|over), (?:in|over|across)(?<=(?:left to pay|remaining|rest|remainder)[a-z: \t]{1,9}A_{1,14} [a-z]+)
+  ${FURTHER}, another, next, last, final, then(?: pay| make| by)?, followed by, plus, rest (?:in|over|as|across|is split into), (?:remainder|balance) (?:in|over), (?:rest|remainder|remaining [AP]_*)(?: [a-z\d]+){1,7}? (?:in|into|over|across), (?:in|over|across)(?<=(?:left to pay|remaining|rest|remainder)[a-z: \t]{1,9}A_{1,14} [a-z]+)
   mais, mas, luego, despues, depois, otr[oa]s, outr[oa]s, restantes, siguientes, proxim[oa]s, quedan, restam, faltam, faltan, resto en, restante em
 `;
 const LEFT = anyOf`left, remain(?:ing)?, to go, outstanding, still to (?:come|pay), restantes, pendientes, mas(?! de)`;
@@ -82,8 +82,8 @@ export const COUNT_PHRASES: [CountKind, RegExp][] = [
   [
     'more',
     phrases`
-      ${N}${NUMBER_FIRST.more}
-      ${THEN},? ${N}${IN_FIGURES}(?:(?: ${DESCRIBED},?){0,3} ${PAYMENTS}|(?= ?x| (?:of|at|de|are|will|quarters|thirds|come|follow|run|fall|go|due|[I]|on D)))
+      ${N}${NUMBER_FIRST.more}, ${INTERVAL} of the (?:next|following) ${N} months
+      ${THEN},? ${N}${IN_FIGURES}(?:(?: ${DESCRIBED},?){0,3} ${PAYMENTS}|(?= ?x| (?:of|at|de|are|will|quarters|thirds|come|follow|run|fall|go|due|se|serao|vencem?|del mismo|[I]|on D)|,[ ]))
       (?:${PAYMENTS} ${LEFT}|remaining ${PAYMENTS})[:\s(]{1,2}${N}${NOT_A_PERIOD}
     `,
   ],
@@ -91,8 +91,8 @@ export const COUNT_PHRASES: [CountKind, RegExp][] = [
     'all',
     phrases`
       ${N}${NUMBER_FIRST.all}
-      (?:pay(?:ing)?|paid|split|divided|spread|slice|paga|pague|dividid[oa]|parcelad[oa]|fraccionad[oa])(?: it| this| evenly| equally)?[ -]?(?:in|into|en|em)[ -]?${N}x?${NOT_A_PERIOD}
-      (?:in|en|em) ${N} ?x, split ${N} ways, (?:split|divided) (?:your|the|this) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}
+      (?:pay(?:ing)?|paid|chopped|broken(?: down| up)?|cut|sliced|split(?:ting)?|divided?|spread|slice|pag(?:ar?|ue)|(?:divid|parcel|fraccion)[a-z]+)(?: it| this| evenly| equally)?[ -]?(?:in|into|en|em)[ -]?${N}x?${NOT_A_PERIOD}
+      (?:in|en|em) ${N} ?x, split ${N} ways, (?:split|divided|broken|spread|turned) (?:your|the|this) [^.\n]{1,60}? into ${N}${NOT_A_PERIOD}
       ${COUNT_LABEL}[:\s]{1,2}${N}${NOT_A_PERIOD}
       (?:${PAYMENTS}|parcelamento)(?::\s?|[\t\n]| \()${N}(?![.)]? ?[AD]|\t|${OF}\d|\.? ${PAYMENT}|[.)] [a-z])(?=[xX]|[^a-z]|$)${NOT_A_PERIOD}
       (?:${PAYMENT} (?:no\.? ?|#)?(?:\d\d?|one)|${ORDINAL}(?: ${PAYMENT})?)\s?\(?${OF}(?:your |the )?${N}${NOT_A_PERIOD}, \d\d?(?<=(?:^|[\n\t(:]|paid|made) ?\d\d?)${OF}${N}(?=[\n\t):]| [AD-]| ${MADE}|$), \d\d?${OF}${N}(?= (?:${MADE}|${LEFT}))
@@ -110,6 +110,9 @@ export const PLAN_LENGTH = {
   before: pattern`\b(?:over|for|across|within|in|x|term|tenure|tenor|length|duration|period|plan|financing|plazo|prazo|durante|a|en|em|por)(?: of| is| de| the next)?[: \t\n(-]{0,3}$`,
   after: pattern`^,? (?:[a-zP_-]+ )?(?:plan|term|loan|agreement|contract|financ[a-z]+|instal?lments?|interest|promo[a-z]*|same as cash|tenure|emi|sin interes[a-z]*|sem juros|at [AP]|of A|x)\b|^ at [AP]`,
 };
+/** The group says into how many. */
+export const IN_FRACTIONS = phrases`(?:in|into|en|em) (?:equal )?(halves|thirds|quarters|tercios|tercos)`;
+export const FRACTIONS = numberedWords('whole, halves, thirds tercios tercos, quarters');
 export const OTHER_PERIOD = pattern`^ (?:[a-z]+ )?(?:warranty|guarantee|trial|free trial|old|ago|notice|before|late|overdue|de garantia)`;
 
 /** The group is the number of days. */
@@ -131,21 +134,22 @@ export const RATE = phrases`apr, interest, rate, p\.a, per annum, annual, tae, t
 
 /** A 0% plan whatever else the text says. */
 export const DEFERRED_INTEREST = phrases`
-  deferred.interest, same.as.cash, (?:no|zero|P_*) (?:interest|apr)(?: [a-z]+){0,3} (?:if|when|provided|as long as|so long as), interest.free (?:if|provided|as long as)
+  deferred.int(?:erest)?, same.as.cash, (?:no|zero|P_*) (?:interest|apr)(?: [a-z]+){0,3} (?:if|when|provided|as long as|so long as), interest.free (?:if|provided|as long as)
   avoid (?:paying |being charged |any |all |the |accrued )*interest, (?:or|otherwise),? (?:[a-zP_]+ ){0,3}interest, interest (?:is |will be |gets )?(?:waived|backdated|deferred|cancell?ed)
   interest (?:[a-zP_()]+ ){0,8}from the (?:original )?(?:purchase date|date of purchase|day of purchase), back(?:dated)?.interest, retroactive(?:ly)?
-  (?:pay|owe) no interest, sin intereses si, sem juros se, intereses diferidos
+  (?:pay|owe) no interest, (?:won't|not|never) (?:pay|owe|be charged) (?:any )?interest(?= (?:if|as long|provided)), (?:before|by) ${DATE},? and you (?:won't|will not) [a-z ]{3,14} interest, (?:interest|apr) (?:[a-zP_()]+ ){0,6}from (?:day one|the day you|the start), sin intereses si, sem juros se, intereses diferidos
 `;
 /** A 0% plan unless the text gives fixed payments. */
 export const PROMOTION = phrases`
   promo(?:tion(?:al)?)? (?:balance|purchase|period|plan|financing|end[a-z]*|expir[a-z]+), special financing, interest.free (?:period|until|term|for|promotion|plan|purchase)
-  P_* (?:[a-z]+ ){0,2}(?:until|for \d+ months|period|offer), no interest (?:until|for), \d+ months? (?:interest.free|no interest), buy now,? pay (?:later|in|nothing)
+  P_* (?:[a-z]+ ){0,2}(?:until|for \d+ months|period|offer), no interest (?:until|for), \d+[ -]months? (?:interest.free|no.interest), buy now,? pay (?:later|in|nothing)
 `;
 export const PROMOTION_LENGTH = pattern`\b${N}[ -]?(months?|mos?|meses|days|dias|years?)\b(?! (?:warranty|guarantee|old))`;
 
 /** Ends the words before a last payment that comes on top of the counted ones. */
 export const ONE_MORE_PAYMENT = pattern`\b(?:(?:and|then|plus|followed by|y|e|mas|mais) (?:an?|one|1|una?|uma?)|(?:1|one) (?:final|last)) [a-zI_ ]*$`;
 export const STILL_TO_COME = phrases`left, remain[a-z]*, more, to go`;
+export const TWO_HALVES = pattern`\bhalf\b[^.\n]{1,40}\b(?:half|rest|remainder|balance)\b`;
 export const HALF_UP_FRONT = phrases`half(?: [a-z]+){0,2} (?:D_*|down), la mitad D_*, metade D_*`;
 /** What follows a percentage that is paid at once. */
 export const PAID_UP_FRONT = pattern`^ (?:\(.?\d|(?:(?:is|was) )?(?:down|deposit|up.?front|today|paid|due today|now|at checkout|de entrada|hoy|hoje)\b)`;
