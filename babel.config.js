@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Bundles only the Paper controls that are imported.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { typeScale } from '../theme/metrics';
 import type { Tone } from '../theme/palettes';
@@ -21,8 +21,13 @@ const useTones = paletteStyles(({ text, muted, inverse, over, fits, caution }) =
 }));
 
 /** All text in the app. */
-export function Words({ variant = 'body', tone = 'text', style, ...props }: Props): ReactElement {
+export const Words = memo(function Words({
+  variant = 'body',
+  tone = 'text',
+  style,
+  ...props
+}: Props): ReactElement {
   const tones = useTones();
   const role = HEADINGS.has(variant) ? 'heading' : undefined;
   return <Text role={role} style={[typeScale[variant], tones[tone], style]} {...props} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
@@ -11,7 +11,7 @@ interface Props {
   tone?: Tone;
 }
 
-export function NoteLine({ icon, text, tone = 'text' }: Props): ReactElement {
+export const NoteLine = memo(function NoteLine({ icon, text, tone = 'text' }: Props): ReactElement {
   return (
     <View style={styles.line}>
       <Icon name={icon} size={18} tone={tone} />
@@ -20,6 +20,6 @@ export function NoteLine({ icon, text, tone = 'text' }: Props): ReactElement {
       </Words>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: 6 } });

@@ -1,4 +1,4 @@
-import { type Day, dayInMonth, dayOfMonth, lastDayOf, monthLength, weekdayOf } from '../dates/day';
+import { type Day, dayInMonth, lastDayOf, monthLength, weekdayOf } from '../dates/day';
 import { groupedBy } from '../ledger/lists';
 import type { DueItem } from './dueItem';
 import type { MonthBook } from './monthBook';
@@ -19,28 +19,18 @@ export interface CalendarDay {
   markers: Marker[];
 }
 
-/** A month's weeks, with null for the days of its neighbours. Sunday is weekday 0. */
-export function calendarWeeks(
-  book: MonthBook,
-  month: number,
-  firstWeekday: number,
-): (CalendarDay | null)[][] {
-  const first = dayInMonth(month, 1);
-  const itemsByDay = groupedBy(book.itemsIn(month), ({ date }) => dayOfMonth(date));
-  const paydays = new Set(
-    book.ledger.paydays.flatMap((payday) => paydayDates(payday, first, lastDayOf(month))),
-  );
-  const lead = (weekdayOf(first) - firstWeekday + 7) % 7;
+/** How many cells of the grid come before a day's own in its week. Sunday is weekday 0. */
+export const columnOf = (day: Day, firstWeekday: number): number => (weekdayOf(day) - firstWeekday + 7) % 7;
 
-  function cell(number: number): CalendarDay | null {
-    if (number < 1 || number > monthLength(month)) return null;
-    const day = dayInMonth(month, number);
-    const present = new Set(itemsByDay.get(number)?.map(markerOf));
+export function calendarDays(book: MonthBook, month: number): CalendarDay[] {
+  const itemsByDay = groupedBy(book.itemsIn(month), ({ date }) => date);
+  const paydays = new Set(
+    book.ledger.paydays.flatMap((payday) => paydayDates(payday, dayInMonth(month, 1), lastDayOf(month))),
+  );
+  return Array.from({ length: monthLength(month) }, (_, index) => {
+    const day = dayInMonth(month, index + 1);
+    const present = new Set(itemsByDay.get(day)?.map(markerOf));
     if (paydays.has(day)) present.add('payday');
     return { day, markers: MARKERS.filter((marker) => present.has(marker)) };
-  }
-
-  return Array.from({ length: Math.ceil((lead + monthLength(month)) / 7) }, (_, week) =>
-    Array.from({ length: 7 }, (_, weekday) => cell(week * 7 + weekday + 1 - lead)),
-  );
+  });
 }

@@ -8,13 +8,14 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { Words } from '../../components/Words';
 import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales';
-import { clearPurchase } from '../../stores/affordStore';
+import { clearPurchase, useAffordStore } from '../../stores/affordStore';
 import { MonthsCard } from './components/MonthsCard';
 import { PurchaseInputs } from './components/PurchaseInputs';
 import { WaysToFit } from './components/WaysToFit';
 import { usePurchase } from './hooks/usePurchase';
 
-export function AffordScreen(): ReactElement {
+/** Apart from the frame, which a keystroke need not draw again. */
+function PurchaseCheck(): ReactElement {
   const navigation = useNavigation();
   const { form, checked } = usePurchase();
   const { book, proposal, answer } = checked;
@@ -24,12 +25,7 @@ export function AffordScreen(): ReactElement {
   const hasLimit = book.ledger.settings.monthlyLimitCents !== null;
 
   return (
-    <ScreenFrame
-      title={t('afford.title')}
-      action={
-        fields.amount !== '' && <IconButton icon="eraser" label={t('afford.clear')} onPress={clearPurchase} />
-      }
-    >
+    <>
       <PurchaseInputs form={form} isListed={proposal !== null && 'payments' in proposal} />
       {proposal ? (
         <VerdictCard book={book} proposal={proposal} answer={answer}>
@@ -50,6 +46,19 @@ export function AffordScreen(): ReactElement {
           onPress={() => navigation.navigate('DebtForm', { kind: fields.kind, fields, isFromAfford: true })}
         />
       )}
+    </>
+  );
+}
+
+export function AffordScreen(): ReactElement {
+  const navigation = useNavigation();
+  const hasPrice = useAffordStore(({ fields }) => fields.amount !== '');
+  return (
+    <ScreenFrame
+      title={t('afford.title')}
+      action={hasPrice && <IconButton icon="eraser" label={t('afford.clear')} onPress={clearPurchase} />}
+    >
+      <PurchaseCheck />
       <PillButton label={t('reading.paste')} look="plain" onPress={() => navigation.navigate('Paste')} />
     </ScreenFrame>
   );

@@ -4,9 +4,9 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { AnswerCard, Card } from '../../components/Card';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Words } from '../../components/Words';
-import { FIRST_WEEKDAY } from '../../device/region';
+
 import { type Day, lastDayOf, monthNumber } from '../../domain/dates/day';
-import { calendarWeeks } from '../../domain/months/calendar';
+import { calendarDays } from '../../domain/months/calendar';
 import { standingThrough } from '../../domain/months/standing';
 import { useBook } from '../../hooks/useBook';
 import { t } from '../../locales';
@@ -47,7 +47,7 @@ export function CalendarScreen(): ReactElement {
   return (
     <ScreenFrame title={formatDay(lastDayOf(month), 'MMMM yyyy')} action={arrows}>
       <Card style={[styles.grid, isNarrow && styles.edgeToEdge]}>
-        <MonthGrid weeks={calendarWeeks(book, month, FIRST_WEEKDAY)} onOpen={setOpenDay} />
+        <MonthGrid days={calendarDays(book, month)} onOpen={setOpenDay} />
         <MarkerKey />
       </Card>
       <AnswerCard>

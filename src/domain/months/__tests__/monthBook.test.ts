@@ -16,7 +16,7 @@ import { setArchived } from '../../changes/debts';
 import { markPaid, markPastBillDatesPaid, unmarkPaid } from '../../changes/marks';
 import { lastDayOf, monthNumber } from '../../dates/day';
 import { sumCents } from '../../money/sums';
-import { calendarWeeks } from '../calendar';
+import { calendarDays, columnOf } from '../calendar';
 import { openMonthBook } from '../monthBook';
 import { nextPayday } from '../paydays';
 import { nextUnpaid } from '../recurringSource';
@@ -135,7 +135,7 @@ test("the calendar starts its week on the region's first day", () => {
     ledgerWith(payday('2027-01-01', 'once'), oneTimeBill('Vet', 5, '2027-01-01')),
     TODAY,
   );
-  const firstWeek = (weekday) => calendarWeeks(book, monthNumber(TODAY), weekday)[0];
-  expect([0, 1, 6].map((weekday) => firstWeek(weekday).findIndex(Boolean))).toEqual([5, 4, 6]);
-  expect(firstWeek(0)[5]).toEqual({ day: '2027-01-01', markers: ['overdue', 'payday'] });
+  expect([0, 1, 6].map((weekday) => columnOf('2027-01-01', weekday))).toEqual([5, 4, 6]);
+  const days = calendarDays(book, monthNumber(TODAY));
+  expect([days.length, days[0]]).toEqual([31, { day: '2027-01-01', markers: ['overdue', 'payday'] }]);
 });

@@ -48,6 +48,7 @@ export function PurchaseInputs({ form, isListed }: Props): ReactElement {
   const isZeroPercent = fields.kind === 'deferred_interest';
   const isUneven = isListed || isZeroPercent;
   const preset = isUneven ? undefined : presetOf(fields, formats.today);
+  const dateError = form.field('firstDate').error;
   const isCustom = !preset && !isUneven;
   const isEditing =
     !isZeroPercent && (wantsCustom || !!form.field('count').error || !!form.field('every').error);
@@ -65,7 +66,8 @@ export function PurchaseInputs({ form, isListed }: Props): ReactElement {
           label={t('afford.firstPayment')}
           basis={114}
           earliest={formats.today}
-          {...form.field('firstDate')}
+          value={fields.firstDate}
+          error={dateError}
           onChange={(day) => revisePurchase((current) => withFirstDate(current, day, formats), formats.today)}
         />
       </View>

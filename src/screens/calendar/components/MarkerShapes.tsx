@@ -26,22 +26,25 @@ const useStyles = paletteStyles(({ text, over, fits, caution }) => ({
 }));
 
 /** One text for all of a day's markers: a month has too many for an icon each. */
-export function MarkerShapes({ markers }: { markers: Marker[] }): ReactElement {
-  const shapes = useStyles();
-  return (
-    <Text aria-hidden allowFontScaling={false} style={shapes.shapes}>
-      {markers.map((marker) =>
-        marker === 'due' || marker === 'bill' ? (
-          glyphOf(SHAPES[marker])
-        ) : (
-          <Text key={marker} style={shapes[marker]}>
-            {glyphOf(SHAPES[marker])}
-          </Text>
-        ),
-      )}
-    </Text>
-  );
-}
+export const MarkerShapes = memo(
+  function MarkerShapes({ markers }: { markers: Marker[] }): ReactElement {
+    const shapes = useStyles();
+    return (
+      <Text aria-hidden allowFontScaling={false} style={shapes.shapes}>
+        {markers.map((marker) =>
+          marker === 'due' || marker === 'bill' ? (
+            glyphOf(SHAPES[marker])
+          ) : (
+            <Text key={marker} style={shapes[marker]}>
+              {glyphOf(SHAPES[marker])}
+            </Text>
+          ),
+        )}
+      </Text>
+    );
+  },
+  (before, after) => before.markers.join() === after.markers.join(),
+);
 
 export const MarkerKey = memo(function MarkerKey(): ReactElement {
   return (

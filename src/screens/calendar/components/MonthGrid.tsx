@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Words } from '../../../components/Words';
-import { type Day, dayOfMonth } from '../../../domain/dates/day';
-import type { CalendarDay } from '../../../domain/months/calendar';
+import { FIRST_WEEKDAY } from '../../../device/region';
+import { type Day, dayOfMonth, plusDays } from '../../../domain/dates/day';
+import { type CalendarDay, columnOf } from '../../../domain/months/calendar';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
 import { formatDay } from '../../../locales/formats';
@@ -12,10 +13,14 @@ import { BORDER, layout } from '../../../theme/metrics';
 import { paletteStyles } from '../../../theme/usePalette';
 import { MarkerShapes } from './MarkerShapes';
 
+// A little under a seventh, so that rounding never pushes the last day onto the next line.
+const COLUMN_PERCENT = 14.28;
+const A_SUNDAY = '2023-01-01';
+
 const useStyles = paletteStyles(({ field, border }) => ({
-  week: { flexDirection: 'row' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
-    flex: 1,
+    width: `${COLUMN_PERCENT}%`,
     minHeight: 54,
     alignItems: 'center',
     paddingTop: 4,
@@ -40,6 +45,8 @@ function isSameCell({ markers: before, ...restBefore }: CellProps, { markers, ..
 
 const DayCell = memo(function DayCell({ day, markers, dayName, isToday, onOpen }: CellProps): ReactElement {
   const styles = useStyles();
+  const number = dayOfMonth(day);
+  const tone = markers.includes('overdue') ? 'over' : 'text';
   const label = [
     dayName,
     ...(isToday ? [t('common.today')] : []),
@@ -51,60 +58,60 @@ const DayCell = memo(function DayCell({ day, markers, dayName, isToday, onOpen }
       onPress={() => onOpen(day)}
       style={[styles.cell, isToday && styles.today]}
     >
-      <Words
-        variant={isToday ? 'strong' : 'body'}
-        tone={markers.includes('overdue') ? 'over' : 'text'}
-        maxFontSizeMultiplier={1.6}
-      >
-        {dayOfMonth(day)}
+      <Words variant={isToday ? 'strong' : 'body'} tone={tone} maxFontSizeMultiplier={1.6}>
+        {number}
       </Words>
       <MarkerShapes markers={markers} />
     </Touchable>
   );
 }, isSameCell);
 
+const WEEKDAYS = Array.from({ length: 7 }, (_, column) =>
+  formatDay(plusDays(A_SUNDAY, FIRST_WEEKDAY + column), 'EEE'),
+);
+
+const WeekdayNames = memo(function WeekdayNames(): ReactElement {
+  return (
+    <View aria-hidden style={useStyles().grid}>
+      {WEEKDAYS.map((name) => (
+        <Words
+          key={name}
+          variant="label"
+          tone="muted"
+          maxFontSizeMultiplier={1.3}
+          style={[layout.fill, layout.centred]}
+        >
+          {name}
+        </Words>
+      ))}
+    </View>
+  );
+});
+
 interface Props {
-  weeks: (CalendarDay | null)[][];
+  days: CalendarDay[];
   onOpen(day: Day): void;
 }
 
-export function MonthGrid({ weeks, onOpen }: Props): ReactElement {
+/** One wrapping row, so that from month to month each cell keeps its number and only moves. */
+export function MonthGrid({ days, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const formats = useFormats();
-  // A month's second week is always whole.
-  const weekdays = weeks[1]!.map((cell) => formatDay(cell!.day, 'EEE'));
   return (
     <View>
-      <View aria-hidden style={styles.week}>
-        {weekdays.map((name) => (
-          <Words
-            key={name}
-            variant="label"
-            tone="muted"
-            maxFontSizeMultiplier={1.3}
-            style={[layout.fill, layout.centred]}
-          >
-            {name}
-          </Words>
+      <WeekdayNames />
+      <View style={styles.grid}>
+        <View style={{ width: `${columnOf(days[0]!.day, FIRST_WEEKDAY) * COLUMN_PERCENT}%` }} />
+        {days.map((cell, index) => (
+          <DayCell
+            key={index}
+            {...cell}
+            dayName={formats.day(cell.day)}
+            isToday={cell.day === formats.today}
+            onOpen={onOpen}
+          />
         ))}
       </View>
-      {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map((cell, column) =>
-            cell ? (
-              <DayCell
-                key={column}
-                {...cell}
-                dayName={formats.day(cell.day)}
-                isToday={cell.day === formats.today}
-                onOpen={onOpen}
-              />
-            ) : (
-              <View key={column} style={styles.cell} />
-            ),
-          )}
-        </View>
-      ))}
     </View>
   );
 }
