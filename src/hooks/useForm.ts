@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { FieldErrors, FormContext, Reading } from '../domain/forms/fieldReader';
 import { t } from '../locales';
 import type { Formats } from '../locales/formats';
@@ -77,6 +78,8 @@ export function useForm<Fields extends object, Value>(
   async function finish(work: () => Promise<boolean>, leave: () => void = navigation.goBack): Promise<void> {
     if (progress.current !== 'editing') return;
     progress.current = 'saving';
+    // It would hide the message if the save fails.
+    Keyboard.dismiss();
     progress.current = (await work()) ? 'saved' : 'editing';
     if (progress.current === 'saved') leave();
   }

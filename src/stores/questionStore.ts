@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export interface Question<Answer extends string = string> {
@@ -16,6 +17,7 @@ export const useQuestionStore = create<{ question: OpenQuestion | null }>(() => 
 /** Shows a dialog. Null means that it was cancelled. */
 export function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
   useQuestionStore.getState().question?.reply(null);
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const reply = (answer: string | null): void => {
       useQuestionStore.setState({ question: null });
