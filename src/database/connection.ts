@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { MIGRATIONS } from '../migrations';
 
-export const DATABASE_NAME = 'ledger.db';
+const DATABASE_NAME = 'ledger.db';
 
 export class NewerDatabaseError extends Error {}
 

@@ -1,19 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  PaperProvider,
-} from 'react-native-paper';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { FONTS } from './metrics';
 import { dayPalette, nightPalette, type Palette } from './palettes';
 import { PaletteContext } from './usePalette';
 
 const fonts = configureFonts({ config: { fontFamily: FONTS.text, fontWeight: 'normal' } });
 
-function paperTheme(base: MD3Theme, palette: Palette): MD3Theme {
+type PaperTheme = typeof MD3LightTheme;
+
+function paperTheme(base: PaperTheme, palette: Palette): PaperTheme {
   const { text, inverse, card, field, muted, over, chart, scrim } = palette;
   const colors = {
     primary: text,

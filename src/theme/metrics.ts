@@ -27,7 +27,7 @@ export const GUTTER = 12;
 export const GAP = 10;
 export const BORDER = 0.75;
 /** On a tablet or a wide browser window the app stays a column. */
-export const MAX_WIDTH = 560;
+const MAX_WIDTH = 560;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

@@ -5,7 +5,7 @@ import { splitEvenly } from '../money/sums';
 import type { EvenPlan, Payment } from '../schedules/buildSchedule';
 import type { Proposal } from './proposal';
 
-export const DAYS_SEARCHED = 365;
+const DAYS_SEARCHED = 365;
 
 /** What is left of the limit in a month; below zero when it is already over. */
 export type Room = (month: number) => number;

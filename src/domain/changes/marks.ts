@@ -17,7 +17,7 @@ export const reviseInstallment =
 export const paidOnTime = (installment: Installment): Installment =>
   asPaid(installment, instantOnDay(installment.dueDate));
 
-export const paidIfPast = (installment: Installment, today: Day): Installment =>
+const paidIfPast = (installment: Installment, today: Day): Installment =>
   isOpen(installment) && installment.dueDate < today ? paidOnTime(installment) : installment;
 
 /** A payment from an earlier month weighs on this one only if it was paid now, so the user has to say. */

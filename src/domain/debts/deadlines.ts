@@ -6,7 +6,7 @@ import { balanceOf, scheduleOf } from '../schedules/installments';
 
 export type Urgency = 'normal' | 'soon' | 'urgent' | 'critical' | 'ended';
 
-export function urgencyAt(daysLeft: number): Urgency {
+function urgencyAt(daysLeft: number): Urgency {
   if (daysLeft < 0) return 'ended';
   if (daysLeft <= 7) return 'critical';
   if (daysLeft <= 30) return 'urgent';

@@ -67,7 +67,7 @@ export function presetOf(fields: DebtFields, today: Day): PresetName | undefined
 }
 
 /** The fields as an even split, with these values. */
-export const asEvenSplit = (fields: DebtFields, values: Partial<DebtFields>): DebtFields => ({
+const asEvenSplit = (fields: DebtFields, values: Partial<DebtFields>): DebtFields => ({
   ...fields,
   kind: fields.kind === 'deferred_interest' ? 'payment_plan' : fields.kind,
   promoEndDate: '',

@@ -72,7 +72,7 @@ export const debtFieldsOf = (
   autoPay: debt.autoPay,
 });
 
-export function readTerms(fields: DebtFields, context: FormContext): Reading<DebtFields, Terms> {
+function readTerms(fields: DebtFields, context: FormContext): Reading<DebtFields, Terms> {
   if (isEvenKind(fields.kind)) {
     const { value, errors } = readEvenPlan(fields, context);
     return { value: value && termsOfPlan(fields.kind, value), errors };

@@ -22,7 +22,7 @@ export const settingsSchema = z.object({
   lastBackupFile: z.nullable(z.string()),
 });
 
-export const debtSchema = z.object({
+const debtSchema = z.object({
   id: rule.idRule,
   kind: z.enum(DEBT_KINDS),
   name: rule.nameRule,
@@ -45,7 +45,7 @@ export const debtSchema = z.object({
   notes: z.nullable(rule.notesRule),
 });
 
-export const installmentSchema = z.object({
+const installmentSchema = z.object({
   id: rule.idRule,
   debtId: rule.idRule,
   // The 2 of "2 of 4". The parts of a split payment share it.
@@ -61,7 +61,7 @@ export const installmentSchema = z.object({
   bounced: z.boolean(),
 });
 
-export const cardStatementSchema = z.object({
+const cardStatementSchema = z.object({
   id: rule.idRule,
   debtId: rule.idRule,
   month: rule.monthRule,
@@ -72,7 +72,7 @@ export const cardStatementSchema = z.object({
   paidAt: z.nullable(rule.instantRule),
 });
 
-export const recurringSchema = z.object({
+const recurringSchema = z.object({
   id: rule.idRule,
   type: z.enum(RECURRING_TYPES),
   name: rule.nameRule,
@@ -83,14 +83,14 @@ export const recurringSchema = z.object({
   countsToLimit: z.boolean(),
 });
 
-export const recurringPaymentSchema = z.object({
+const recurringPaymentSchema = z.object({
   id: rule.idRule,
   recurringId: rule.idRule,
   dueDate: rule.dayRule,
   paidAt: rule.instantRule,
 });
 
-export const savingsGoalSchema = z.object({
+const savingsGoalSchema = z.object({
   id: rule.idRule,
   name: rule.nameRule,
   targetCents: rule.amountRule,
@@ -99,7 +99,7 @@ export const savingsGoalSchema = z.object({
   savedCents: rule.amountOrZeroRule,
 });
 
-export const paydaySchema = z.object({
+const paydaySchema = z.object({
   id: rule.idRule,
   firstDate: rule.dayRule,
   frequency: z.enum(PAYDAY_FREQUENCIES),

@@ -33,7 +33,7 @@ export function isArrearsIn(month: Month): (installment: Installment) => boolean
   };
 }
 
-export const inDateOrder = (installments: Installment[]): Installment[] =>
+const inDateOrder = (installments: Installment[]): Installment[] =>
   [...installments].sort(
     (a, b) => compareDays(a.dueDate, b.dueDate) || a.position - b.position || +isOpen(a) - +isOpen(b),
   );

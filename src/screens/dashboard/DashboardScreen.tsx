@@ -1,34 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { PillButton } from '../../components/buttons/PillButton';
-import { Card } from '../../components/Card';
 import { Prompt } from '../../components/messages/Prompt';
-import { DueRow } from '../../components/rows/DueRow';
-import { FirstFew } from '../../components/rows/FirstFew';
-import { ListRow } from '../../components/rows/ListRow';
-import { KIND_ICONS } from '../../components/rows/looks';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { Words } from '../../components/Words';
-import { lastDayOf, monthNumber, monthOf, plusDays } from '../../domain/dates/day';
-import { itemsBetween } from '../../domain/months/monthBook';
-import { nextPayday } from '../../domain/months/paydays';
+import { lastDayOf, monthNumber, monthOf } from '../../domain/dates/day';
 import { standingThrough } from '../../domain/months/standing';
 import { useBook } from '../../hooks/useBook';
 import { useFormats } from '../../hooks/useFormats';
+import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales';
-import { AttentionCards } from './components/AttentionCards';
 import { BackupNotice } from './components/BackupNotice';
+import { ComingUp } from './components/ComingUp';
 import { MonthCard } from './components/MonthCard';
 import { OverdueBanner } from './components/OverdueBanner';
 
 export function DashboardScreen(): ReactElement {
   const navigation = useNavigation();
   const book = useBook();
-  const { month, money, weekday } = useFormats();
+  const { month } = useFormats();
   const { today, ledger } = book;
   const overdue = book.overdue();
-  const upcoming = itemsBetween(book, today, plusDays(today, 6));
-  const payday = nextPayday(book);
+  // The month and what is overdue come first; the cards below them fade in a moment later.
+  const isPastFirstPaint = useSettled(true, false);
   const hasDebts = ledger.debts.length > 0;
 
   return (
@@ -44,26 +37,7 @@ export function DashboardScreen(): ReactElement {
           />
         </Prompt>
       )}
-      <AttentionCards book={book} />
-      {(hasDebts || upcoming.length > 0) && (
-        <Card title={t('daily.nextSevenDays')}>
-          {upcoming.length === 0 && <Words tone="muted">{t('daily.nothingDue')}</Words>}
-          <FirstFew items={upcoming}>{(item) => <DueRow key={item.key} item={item} />}</FirstFew>
-        </Card>
-      )}
-      {payday && (
-        <Card>
-          <ListRow
-            icon={KIND_ICONS.payday}
-            title={t('daily.nextPayday')}
-            detail={t('daily.dueBeforePayday', {
-              date: weekday(payday.date),
-              amount: money(payday.dueBeforeCents),
-            })}
-            onPress={() => navigation.navigate('Paydays')}
-          />
-        </Card>
-      )}
+      {isPastFirstPaint && <ComingUp book={book} />}
     </ScreenFrame>
   );
 }
