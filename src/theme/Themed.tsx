@@ -1,37 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, PaperProvider, ThemeProvider, useTheme } from 'react-native-paper';
 import { FONTS } from './metrics';
-import { dayPalette, nightPalette, type Palette } from './palettes';
-import { PaletteContext } from './usePalette';
+import { dayPalette, nightPalette } from './palettes';
+import { PaletteContext, usePalette } from './usePalette';
 
 const fonts = configureFonts({ config: { fontFamily: FONTS.text, fontWeight: 'normal' } });
 
-type PaperTheme = typeof MD3LightTheme;
-
-function paperTheme(base: PaperTheme, palette: Palette): PaperTheme {
-  const { text, inverse, card, field, muted, over, chart, scrim } = palette;
-  const colors = {
-    primary: text,
-    onPrimary: inverse,
-    surface: card,
-    surfaceVariant: field,
-    onSurface: text,
-    onSurfaceVariant: muted,
-    error: over,
-    secondary: chart,
-    inverseSurface: text,
-    inverseOnSurface: inverse,
-    inversePrimary: inverse,
-    backdrop: scrim,
-  };
-  return { ...base, fonts, colors: { ...base.colors, ...colors } };
+/** Paper's own light or dark theme in our colours. Importing those themes by name would bundle all of Paper. */
+function PaperInPalette({ children }: { children: ReactNode }): ReactElement {
+  const base = useTheme();
+  const palette = usePalette();
+  const theme = useMemo(() => {
+    const { text, inverse, card, field, muted, over, chart, scrim } = palette;
+    const colors = {
+      ...base.colors,
+      primary: text,
+      onPrimary: inverse,
+      surface: card,
+      surfaceVariant: field,
+      onSurface: text,
+      onSurfaceVariant: muted,
+      error: over,
+      secondary: chart,
+      inverseSurface: text,
+      inverseOnSurface: inverse,
+      inversePrimary: inverse,
+      backdrop: scrim,
+    };
+    return { ...base, fonts, colors };
+  }, [base, palette]);
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
-
-const PAPER_THEMES = {
-  day: paperTheme(MD3LightTheme, dayPalette),
-  night: paperTheme(MD3DarkTheme, nightPalette),
-};
 
 /** Light or dark, following the phone. */
 export function Themed({ children }: { children: ReactNode }): ReactElement {
@@ -39,7 +39,9 @@ export function Themed({ children }: { children: ReactNode }): ReactElement {
   return (
     <PaletteContext value={isDark ? nightPalette : dayPalette}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <PaperProvider theme={isDark ? PAPER_THEMES.night : PAPER_THEMES.day}>{children}</PaperProvider>
+      <PaperProvider>
+        <PaperInPalette>{children}</PaperInPalette>
+      </PaperProvider>
     </PaletteContext>
   );
 }

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 /** The app as a person uses it: by what is written on the screen. */
-class App {
+export class App {
   constructor(public page) {}
 
   async setDay(day) {
