@@ -150,6 +150,7 @@ async function visitDailyScreens(app, check) {
 async function visitAfford(app, check, { purchase }) {
   await app.tap('Afford');
   await app.fill({ Total: purchase });
+  await app.hears(/^January 2027: .* already due, \$[1-9]/);
   await check('afford');
   await app.tap('Other');
   await app.fill({ Payments: '9' });

@@ -20,8 +20,9 @@ function PurchaseCheck(): ReactElement {
   const { form, checked } = usePurchase();
   const { book, proposal, answer } = checked;
   const { fields } = form;
-  // The verdict answers each keystroke; the chart follows.
-  const charted = useSettled(checked);
+  // The verdict answers each keystroke and the chart follows, but it never shows an older ledger.
+  const settled = useSettled(checked);
+  const charted = settled.book === book ? settled : checked;
   const hasLimit = book.ledger.settings.monthlyLimitCents !== null;
 
   return (

@@ -32,7 +32,7 @@ export function TermInputs({ form }: { form: FieldSet<DebtFields> }): ReactEleme
           <TextField
             label={t('debts.form.rate')}
             hint={t('debts.form.rateHint')}
-            basis={114}
+            basis={142}
             inputMode="decimal"
             {...form.field('rate')}
           />
