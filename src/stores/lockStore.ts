@@ -5,7 +5,7 @@ import type { Authentication } from '../device/lock.types';
 import { updateSettings } from '../domain/changes/settings';
 import { t } from '../locales';
 import { applyChange, currentLedger } from './ledgerStore';
-import { ask } from './questionStore';
+import { tell } from './questionStore';
 
 const LONGEST_ERRAND_MS = 60_000;
 
@@ -58,8 +58,8 @@ async function authenticate(purpose: 'unlock' | 'switchOn' | 'switchOff' | 'eras
   return result;
 }
 
-const explain = (why: 'notEnrolled' | 'needsPhone' | 'removed'): Promise<unknown> =>
-  ask({ ...t(`safety.lock.${why}`, { returnObjects: true }), choices: [], cancelLabel: t('common.ok') });
+const explain = (why: 'notEnrolled' | 'needsPhone' | 'removed'): Promise<void> =>
+  tell(t(`safety.lock.${why}`, { returnObjects: true }));
 
 export async function unlock(): Promise<void> {
   const result = await authenticate('unlock');

@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { t } from '../locales';
 
 export interface Question<Answer extends string = string> {
   title: string;
@@ -34,3 +35,8 @@ export interface YesOrNo extends Omit<Question, 'choices'> {
 
 export const confirm = async ({ label, isDestructive, ...question }: YesOrNo): Promise<boolean> =>
   (await ask({ ...question, choices: [{ answer: 'yes', label, isDestructive }] })) !== null;
+
+/** A dialog with nothing to decide. */
+export async function tell(text: Pick<Question, 'title' | 'message'>): Promise<void> {
+  await ask({ ...text, choices: [], cancelLabel: t('common.ok') });
+}

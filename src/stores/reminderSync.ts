@@ -7,7 +7,7 @@ import { t } from '../locales';
 import { applyChange, currentLedger, useLedgerStore } from './ledgerStore';
 import { asErrand } from './lockStore';
 import { showNotice } from './noticeStore';
-import { ask, confirm } from './questionStore';
+import { confirm, tell } from './questionStore';
 
 // Long enough for the screen to show a change first, and for a run of changes to cost one rebuild.
 const REBUILD_DELAY_MS = 400;
@@ -23,8 +23,7 @@ const asItem = ({ at, counts }: PlannedReminder): ReminderItem => ({
 
 async function explain(permission: Exclude<ReminderPermission, 'granted'>): Promise<void> {
   if (permission === 'needsPhone') {
-    const text = t('safety.reminders.needsPhone', { returnObjects: true });
-    await ask({ ...text, choices: [], cancelLabel: t('common.ok') });
+    await tell(t('safety.reminders.needsPhone', { returnObjects: true }));
   } else if (await confirm(t('safety.reminders.denied', { returnObjects: true }))) {
     await Linking.openSettings();
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canBeMarked } from '../../domain/changes/marks';
+import { monthOf } from '../../domain/dates/day';
 import type { DueItem } from '../../domain/months/dueItem';
 import { useFormats } from '../../hooks/useFormats';
 import { t } from '../../locales';
@@ -45,7 +46,7 @@ export function PaidToggle({ item }: { item: DueItem }): ReactElement {
         : ({ icon: 'circle-outline', label: t('common.markPaid') } as const);
     return <RowAction {...look} subject={subject} onPress={() => void togglePaid(item, formats)} />;
   }
-  if (item.source === 'card' && item.date.slice(0, 7) === formats.today.slice(0, 7)) {
+  if (item.source === 'card' && monthOf(item.date) === monthOf(formats.today)) {
     return (
       <RowAction
         icon="credit-card-check-outline"

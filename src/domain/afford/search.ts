@@ -24,22 +24,22 @@ function monthOfPayment(proposal: Proposal, payments: Payment[]): MonthOfPayment
     : (start, index) => monthOfDayNumber(start) + index * interval.months;
 }
 
-/** The index of the first payment that takes its month over, or -1 when all fit. */
-function firstOver(
+/** Whether no payment takes its month over. */
+function allFit(
   count: number,
   monthAt: (index: number) => number,
   centsAt: (index: number) => number,
   room: Room,
-): number {
+): boolean {
   let month = -1;
   let left = 0;
   for (let index = 0; index < count; index++) {
     const paymentMonth = monthAt(index);
     if (paymentMonth !== month) left = room((month = paymentMonth));
     left -= centsAt(index);
-    if (left < 0) return index;
+    if (left < 0) return false;
   }
-  return -1;
+  return true;
 }
 
 /** The first later start that fits. Fitting is not monotonic, so a start is passed over only when it provably fails. */
@@ -52,7 +52,7 @@ export function findLaterStart(proposal: Proposal, payments: Payment[], room: Ro
   let start = Math.max(asked + 1, dayNumber(today));
   const monthAt = (index: number): number => monthOf(start, index);
   while (start <= asked + DAYS_SEARCHED) {
-    if (firstOver(payments.length, monthAt, centsAt, room) < 0) return dayFromNumber(start);
+    if (allFit(payments.length, monthAt, centsAt, room)) return dayFromNumber(start);
     // A monthly plan's payments land in the same months from every start in one month.
     start = keepsItsMonths ? monthStart(monthOfDayNumber(start) + 1) : start + 1;
   }
@@ -69,7 +69,7 @@ export function findFewestPayments(plan: EvenPlan, room: Room, today: Day): numb
 
   for (let count = plan.count + 1; count <= Math.min(MAX_PAYMENTS, plan.amountCents); count++) {
     const { firstCents, eachCents } = splitEvenly(plan.amountCents, count);
-    if (firstOver(count, monthAt, (index) => (index === 0 ? firstCents : eachCents), room) < 0) return count;
+    if (allFit(count, monthAt, (index) => (index === 0 ? firstCents : eachCents), room)) return count;
   }
   return null;
 }

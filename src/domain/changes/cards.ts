@@ -1,5 +1,6 @@
 import { dayInMonth, monthNumber, monthOf } from '../dates/day';
 import { statementsOf } from '../debts/cards';
+import { debtById } from '../debts/debtById';
 import { revised, upserted } from '../ledger/lists';
 import { termsWithoutRepeat } from '../schedules/buildSchedule';
 import type { Change } from './change';
@@ -21,7 +22,7 @@ export interface CardDraft extends DebtDetails {
 export const confirmBalance =
   (cardId: string, { balanceCents, plannedCents, alreadyPaid }: CardBalance): Change =>
   (ledger, { today, now, newId }) => {
-    const dueDay = ledger.debts.find(({ id }) => id === cardId)?.dueDay;
+    const dueDay = debtById(ledger, cardId)?.dueDay;
     if (!dueDay) throw new RangeError('There is no such card.');
     const month = monthOf(today);
     const old = statementsOf(ledger, cardId).find((statement) => statement.month === month);
@@ -43,7 +44,7 @@ export const saveCard =
   (ledger, moment) => {
     const { today } = moment;
     const terms = termsWithoutRepeat('card', balance?.balanceCents ?? 0, today);
-    const base = ledger.debts.find((debt) => debt.id === id) ?? newDebt(id, terms, details, ledger, moment);
+    const base = debtById(ledger, id) ?? newDebt(id, terms, details, ledger, moment);
     const dueDate = dayInMonth(monthNumber(today), dueDay);
     const saved = {
       ...ledger,

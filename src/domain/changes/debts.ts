@@ -1,4 +1,5 @@
 import type { Day } from '../dates/day';
+import { debtById } from '../debts/debtById';
 import { revisedById, upserted } from '../ledger/lists';
 import type { Debt, Ledger } from '../ledger/records';
 import { buildSchedule, type Payment, TERM_FIELDS, type Terms } from '../schedules/buildSchedule';
@@ -21,8 +22,7 @@ export interface PlanDraft {
 export type DebtDraft = PlanDraft & DebtDetails & Pick<Debt, 'deferredRatePct'>;
 
 /** The kind is left out: kinds with different schedules differ in their other terms too. */
-export const sameTerms = (a: Terms, b: Terms): boolean =>
-  TERM_FIELDS.every((field) => field === 'kind' || a[field] === b[field]);
+export const sameTerms = (a: Terms, b: Terms): boolean => TERM_FIELDS.every((field) => a[field] === b[field]);
 
 export function newDebt(
   id: string,
@@ -52,7 +52,7 @@ const withAutoPay = (debt: Debt, autoPay: boolean, today: Day): Debt =>
 export const saveDebt =
   (id: string, { terms, listed, autoPay, markPastPaid, deferredRatePct, ...details }: DebtDraft): Change =>
   (ledger, moment) => {
-    const old = ledger.debts.find((debt) => debt.id === id);
+    const old = debtById(ledger, id);
     const base = old ?? newDebt(id, terms, details, ledger, moment);
     const debt = withAutoPay({ ...base, ...terms, ...details, deferredRatePct }, autoPay, moment.today);
     const installments =

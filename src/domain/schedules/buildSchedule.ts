@@ -10,7 +10,6 @@ export interface Payment {
 }
 
 export const TERM_FIELDS = [
-  'kind',
   'principalCents',
   'startDate',
   'paymentCount',
@@ -19,7 +18,7 @@ export const TERM_FIELDS = [
   'promoEndDate',
 ] as const;
 
-export type Terms = Pick<Debt, (typeof TERM_FIELDS)[number]>;
+export type Terms = Pick<Debt, 'kind' | (typeof TERM_FIELDS)[number]>;
 
 export interface EvenPlan {
   amountCents: number;

@@ -11,7 +11,7 @@ import { useBook } from '../../hooks/useBook';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../navigation/routes';
 import { applyChange } from '../../stores/ledgerStore';
-import { ask, confirm } from '../../stores/questionStore';
+import { confirm, tell } from '../../stores/questionStore';
 
 export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactElement {
   const { ledger } = useBook();
@@ -21,7 +21,7 @@ export function CurrencyScreen({ navigation }: ScreenProps<'Currency'>): ReactEl
 
   async function choose(to: string): Promise<void> {
     if (wouldRound(ledger, to)) {
-      await ask({ ...t('common.currency.wouldRound', { to, returnObjects: true }), choices: [] });
+      await tell(t('common.currency.wouldRound', { to, returnObjects: true }));
       return;
     }
     const isWanted =
