@@ -17,7 +17,7 @@ export function rebuildSchedule(
   const oldByPosition = groupedBy(old, ({ position }) => position);
   return payments.flatMap((payment, index) => {
     const position = index + 1;
-    const parts = (oldByPosition.get(position) ?? []).filter(({ status }) => status !== 'skipped');
+    const parts = oldByPosition.get(position) ?? [];
     const paid = parts.filter(({ status }) => status === 'paid');
     const fresh: Installment = {
       id: newId(),

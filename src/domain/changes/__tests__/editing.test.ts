@@ -73,6 +73,19 @@ test('a part payment stays a part payment under new terms', () => {
   ]);
 });
 
+test('so does one whose remainder was refunded', () => {
+  const ledger = ledgerWith(
+    oneTimeBill('Plan', 11_000, '2027-01-20'),
+    recordPayment('Plan', 5_000),
+    recordRefund('Plan', 6_000),
+    oneTimeBill('Plan', 12_000, '2027-01-25'),
+  );
+  expect(rows(ledger)).toEqual([
+    ['2027-01-20', 5_000, 'paid'],
+    ['2027-01-25', 7_000, 'scheduled'],
+  ]);
+});
+
 test('the preview says what new terms would discard', () => {
   expect(lossesOf(twoPaid(), 3)).toEqual({ paidPayments: 0, corrections: false });
   expect(lossesOf(twoPaid(), 1)).toEqual({ paidPayments: 1, corrections: false });
