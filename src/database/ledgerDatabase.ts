@@ -1,7 +1,15 @@
 import { remembered } from '../domain/ledger/lists';
 import type { Ledger, Settings } from '../domain/ledger/records';
-import { inTransaction, openConnection } from './connection';
-import { deleteRows, readTables, type Row, TABLE_NAMES, type TableName, upsertRows } from './tables';
+import { openConnection, runAtomically } from './connection';
+import {
+  deleteAllRows,
+  deleteRows,
+  readTables,
+  type Row,
+  TABLE_NAMES,
+  type TableName,
+  upsertRows,
+} from './tables';
 
 /** Calls must not overlap: the ledger store sends them through one queue. */
 export interface LedgerDatabase {
@@ -44,18 +52,18 @@ export async function openLedgerDatabase(): Promise<LedgerDatabase> {
       return { ...lists, settings: values } as Ledger;
     },
     commit: (before, after) =>
-      inTransaction(connection, async () => {
-        for (const table of TABLE_NAMES) {
+      runAtomically(
+        connection,
+        TABLE_NAMES.flatMap((table) => {
           const { changed, removedIds } = difference(rowsOf(before, table), rowsOf(after, table));
-          await deleteRows(connection, table, removedIds);
-          await upsertRows(connection, table, changed);
-        }
-      }),
+          return [...deleteRows(table, removedIds), ...upsertRows(table, changed)];
+        }),
+      ),
     replace: (ledger) =>
-      inTransaction(connection, async () => {
-        for (const table of [...TABLE_NAMES].reverse()) await connection.execAsync(`DELETE FROM ${table}`);
-        for (const table of TABLE_NAMES) await upsertRows(connection, table, rowsOf(ledger, table));
-      }),
+      runAtomically(connection, [
+        ...TABLE_NAMES.map(deleteAllRows).reverse(),
+        ...TABLE_NAMES.flatMap((table) => upsertRows(table, rowsOf(ledger, table))),
+      ]),
     compact: () => connection.execAsync('VACUUM'),
     close: () => connection.closeAsync(),
   };

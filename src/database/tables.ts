@@ -4,6 +4,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import * as z from 'zod/mini';
 import { idRule } from '../domain/ledger/rules';
 import { RECORD_SCHEMAS, settingsSchema } from '../domain/ledger/records';
+import type { Statement } from './connection';
 
 export interface Row {
   id: string;
@@ -37,22 +38,27 @@ export async function readTables(connection: SQLiteDatabase): Promise<Record<Tab
   >;
 }
 
-async function runInBatches(connection: SQLiteDatabase, sql: string, values: unknown[]): Promise<void> {
-  for (let start = 0; start < values.length; start += ROWS_A_STATEMENT) {
-    await connection.runAsync(sql, JSON.stringify(values.slice(start, start + ROWS_A_STATEMENT)));
-  }
+function inBatches(sql: string, values: unknown[]): Statement[] {
+  return Array.from({ length: Math.ceil(values.length / ROWS_A_STATEMENT) }, (_, batch) => [
+    sql,
+    JSON.stringify(values.slice(batch * ROWS_A_STATEMENT, (batch + 1) * ROWS_A_STATEMENT)),
+  ]);
 }
 
-export function upsertRows(connection: SQLiteDatabase, table: TableName, rows: Row[]): Promise<void> {
+function upsertSql(table: TableName): string {
   const columns = columnsOf(table).map(([column]) => column);
-  const sql = `INSERT INTO ${table} (${columns.join()})
+  return `INSERT INTO ${table} (${columns.join()})
     SELECT ${columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?) WHERE true
     ON CONFLICT (id) DO UPDATE SET ${columns
       .filter((column) => column !== 'id')
       .map((column) => `${column} = excluded.${column}`)
       .join()}`;
-  return runInBatches(connection, sql, rows);
 }
 
-export const deleteRows = (connection: SQLiteDatabase, table: TableName, ids: string[]): Promise<void> =>
-  runInBatches(connection, `DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, ids);
+export const upsertRows = (table: TableName, rows: Row[]): Statement[] =>
+  rows.length > 0 ? inBatches(upsertSql(table), rows) : [];
+
+export const deleteRows = (table: TableName, ids: string[]): Statement[] =>
+  inBatches(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, ids);
+
+export const deleteAllRows = (table: TableName): Statement => [`DELETE FROM ${table}`];

@@ -54,6 +54,21 @@ test.each([
   expect(await database.load()).toEqual(shoes);
 });
 
+test('a change to one table is one statement, and is still saved whole or not at all', async () => {
+  const database = await databaseWith(shoes);
+  const withAmounts = (...amounts) => ({
+    ...shoes,
+    installments: shoes.installments.map((row, index) => ({ ...row, amountCents: amounts[index] })),
+  });
+  await expect(database.commit(shoes, withAmounts(1, 2, 3, 0))).rejects.toThrow();
+  expect(await database.load()).toEqual(shoes);
+
+  disk.statements = [];
+  await database.commit(shoes, withAmounts(1, 2, 3, 4));
+  expect(disk.statements).toHaveLength(1);
+  expect(await database.load()).toEqual(withAmounts(1, 2, 3, 4));
+});
+
 test('a deleted debt leaves no text in the file', async () => {
   const database = await databaseWith(shoes);
   await database.commit(shoes, onDay(TODAY, shoes, deleteDebt('Shoes')));
