@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 import { BORDER, GAP } from '../theme/metrics';
 import { paletteStyles, usePalette } from '../theme/usePalette';
+import { FadingView } from './FadingView';
 import { Gradient } from './Gradient';
 import { Words } from './Words';
 
@@ -11,11 +11,6 @@ interface Props {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
-
-const FADE_IN: CSSAnimationProperties = {
-  animationName: { from: { opacity: 0.3 }, to: { opacity: 1 } },
-  animationDuration: 200,
-};
 
 export const useCardStyles = paletteStyles(({ card, border, glow }) => ({
   card: {
@@ -41,10 +36,10 @@ export const useCardStyles = paletteStyles(({ card, border, glow }) => ({
 export function Card({ title, style, children }: Props): ReactElement {
   const styles = useCardStyles();
   return (
-    <Animated.View style={[styles.card, style, !useReducedMotion() && FADE_IN]}>
+    <FadingView style={[styles.card, style]}>
       {title ? <Words variant="heading">{title}</Words> : null}
       {children}
-    </Animated.View>
+    </FadingView>
   );
 }
 

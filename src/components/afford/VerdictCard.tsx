@@ -49,8 +49,8 @@ export function VerdictCard({ book, proposal, answer, hasStarted, children }: Pr
   return (
     <AnswerCard>
       <View role="status" aria-live="polite" style={styles.answer}>
-        {overLines(answer, limitCents, formats).map((line) => (
-          <NoteLine key={line} icon="alert-circle" tone="over" text={line} />
+        {overLines(answer, limitCents, formats).map((line, place) => (
+          <NoteLine key={place} icon="alert-circle" tone="over" text={line} />
         ))}
         <View style={layout.row}>
           {verdict === 'fits' && <Icon name="check-circle" size={28} tone="fits" />}

@@ -20,7 +20,7 @@ const useStyles = paletteStyles(({ text }) => ({
 export function IconButton({ icon, label, isMain, onPress }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, isMain && styles.main]}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, isMain && styles.main]}>
       <Icon name={icon} size={isMain ? 30 : 24} tone={isMain ? 'inverse' : 'text'} />
     </Touchable>
   );

@@ -53,7 +53,7 @@ export function PillButton({
   const styles = useStyles();
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.pill, styles[look], isCompact && styles.compact, grows && styles.grows]}
       {...props}
     >

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { shallow } from 'zustand/shallow';
 import type { DueItem } from '../../domain/months/dueItem';
 import { useFormats } from '../../hooks/useFormats';
 import { t } from '../../locales';
 import { captionOf, chipsOf, iconOf } from './dueItemText';
+import { isSameItemRow } from './isSameItemRow';
 import { ListRow } from './ListRow';
 import { PaidToggle } from './PaidToggle';
 
@@ -13,11 +13,6 @@ interface Props {
   isArrears?: boolean;
   /** Offers "Mark paid", in place of the icon. */
   isMarkable?: boolean;
-}
-
-// Every change makes new items, but leaves the records behind most of them as they were.
-function isSameRow({ item: before, ...flagsBefore }: Props, { item, ...flags }: Props): boolean {
-  return shallow(before, item) && shallow(flagsBefore, flags);
 }
 
 /** A dated amount that opens the debt, bill or goal it belongs to. */
@@ -45,4 +40,4 @@ export const DueRow = memo(function DueRow({ item, isArrears, isMarkable }: Prop
       onPress={open}
     />
   );
-}, isSameRow);
+}, isSameItemRow);

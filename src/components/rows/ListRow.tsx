@@ -71,7 +71,7 @@ export function ListRow({
   return (
     <View style={layout.row}>
       {onPress ? (
-        <Touchable aria-label={label} onPress={() => onPress()} style={styles.main}>
+        <Touchable aria-label={label} onPress={onPress} style={styles.main}>
           {content}
         </Touchable>
       ) : (

@@ -21,6 +21,8 @@ export type DueItem = Dated &
     | { source: 'goal'; goal: SavingsGoal }
   );
 
+export type InstallmentItem = Extract<DueItem, { source: 'installment' }>;
+
 /** Something that falls due month after month. */
 export interface MonthlySource {
   /** What it adds to a month's due total, without building its items. */

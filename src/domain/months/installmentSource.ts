@@ -4,13 +4,9 @@ import { debtById } from '../debts/debtById';
 import type { Installment, Ledger } from '../ledger/records';
 import { sumCents } from '../money/sums';
 import { isArrearsIn, isOpen, paymentCount } from '../schedules/installments';
-import type { DueItem, MonthlySource } from './dueItem';
+import type { DueItem, InstallmentItem, MonthlySource } from './dueItem';
 
-export function installmentItem(
-  ledger: Ledger,
-  installment: Installment,
-  today: Day,
-): Extract<DueItem, { source: 'installment' }> {
+export function installmentItem(ledger: Ledger, installment: Installment, today: Day): InstallmentItem {
   const { id, debtId, dueDate, amountCents, status } = installment;
   const debt = debtById(ledger, debtId)!;
   return {

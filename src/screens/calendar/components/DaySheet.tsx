@@ -8,27 +8,27 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { KIND_ICONS } from '../../../components/rows/looks';
 import { Words } from '../../../components/Words';
 import type { Day } from '../../../domain/dates/day';
-import { itemsBetween, type MonthBook } from '../../../domain/months/monthBook';
+import { itemsBetween } from '../../../domain/months/monthBook';
 import { paydayDates } from '../../../domain/months/paydays';
 import { standingThrough } from '../../../domain/months/standing';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
+import { useLedgerStore } from '../../../stores/ledgerStore';
 import { StandingFacts } from './StandingFacts';
 
 interface Props {
-  book: MonthBook;
   day: Day;
   onClose(): void;
 }
 
-export function DaySheet({ book, day, onClose }: Props): ReactElement | null {
+/** Apart from the sheet, which marking a payment need not draw again. */
+function DayItems({ day }: { day: Day }): ReactElement {
+  const book = useLedgerStore((state) => state.book);
   const formats = useFormats();
-  // It steps aside for a debt opened from it, and is there again on the way back.
-  if (!useIsFocused()) return null;
   const items = itemsBetween(book, day, day);
   const paydays = book.ledger.paydays.filter((payday) => paydayDates(payday, day, day).length > 0);
   return (
-    <BottomSheet title={formats.weekday(day)} onClose={onClose}>
+    <>
       {paydays.map(({ id, amountCents }) => (
         <ListRow
           key={id}
@@ -47,6 +47,17 @@ export function DaySheet({ book, day, onClose }: Props): ReactElement | null {
         </Words>
         <StandingFacts isToDate {...standingThrough(book, day)} />
       </AnswerCard>
+    </>
+  );
+}
+
+export function DaySheet({ day, onClose }: Props): ReactElement | null {
+  const { weekday } = useFormats();
+  // It steps aside for a debt opened from it, and is there again on the way back.
+  if (!useIsFocused()) return null;
+  return (
+    <BottomSheet title={weekday(day)} onClose={onClose}>
+      <DayItems day={day} />
     </BottomSheet>
   );
 }

@@ -10,6 +10,7 @@ import { recordPayment } from '../../../domain/changes/corrections';
 import { setAutoPay } from '../../../domain/changes/debts';
 import { markPastPaymentsPaid } from '../../../domain/changes/marks';
 import type { DebtStanding } from '../../../domain/debts/standing';
+import { installmentItem } from '../../../domain/months/installmentSource';
 import type { MonthBook } from '../../../domain/months/monthBook';
 import { isOpen, scheduleOf } from '../../../domain/schedules/installments';
 import { useFormats } from '../../../hooks/useFormats';
@@ -80,7 +81,9 @@ export function PlanDetail({ book, standing }: { book: MonthBook; standing: Debt
           />
         )}
         <FirstFew items={schedule} atFirst={Math.max(0, schedule.findIndex(isOpen)) + ROWS_PAST_THE_NEXT}>
-          {(installment) => <ScheduleRow key={installment.id} book={book} installment={installment} />}
+          {(installment) => (
+            <ScheduleRow key={installment.id} item={installmentItem(book.ledger, installment, book.today)} />
+          )}
         </FirstFew>
       </Card>
     </>

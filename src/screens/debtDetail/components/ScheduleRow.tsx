@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { installmentChips } from '../../../components/rows/dueItemText';
+import { isSameItemRow } from '../../../components/rows/isSameItemRow';
 import { ListRow } from '../../../components/rows/ListRow';
 import { PaidToggle, RowAction } from '../../../components/rows/PaidToggle';
 import { reopenPayment } from '../../../domain/changes/marks';
-import type { Installment } from '../../../domain/ledger/records';
-import { installmentItem } from '../../../domain/months/installmentSource';
-import type { MonthBook } from '../../../domain/months/monthBook';
+import type { InstallmentItem } from '../../../domain/months/dueItem';
 import { isOpen } from '../../../domain/schedules/installments';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
 import { applyChange } from '../../../stores/ledgerStore';
 
-export function ScheduleRow({
-  book,
-  installment,
-}: {
-  book: MonthBook;
-  installment: Installment;
-}): ReactElement {
+interface Props {
+  item: InstallmentItem;
+}
+
+export const ScheduleRow = memo(function ScheduleRow({ item }: Props): ReactElement {
   const navigation = useNavigation();
-  const { money, weekday, shortDay } = useFormats();
+  const { money, weekday, shortDay, today } = useFormats();
+  const { installment } = item;
   const { id, position, dueDate, amountCents, status } = installment;
-  const item = installmentItem(book.ledger, installment, book.today);
   const row = {
     title: weekday(dueDate),
     detail: t('common.position', { position, total: item.count }),
@@ -30,11 +27,11 @@ export function ScheduleRow({
   };
 
   if (item.debt.status === 'archived')
-    return <ListRow {...row} chips={isOpen(installment) ? [] : installmentChips(installment, book.today)} />;
+    return <ListRow {...row} chips={isOpen(installment) ? [] : installmentChips(installment, today)} />;
   return (
     <ListRow
       {...row}
-      chips={installmentChips(installment, book.today)}
+      chips={installmentChips(installment, today)}
       onPress={
         isOpen(installment) ? () => navigation.navigate('ChangePayment', { installmentId: id }) : undefined
       }
@@ -52,4 +49,4 @@ export function ScheduleRow({
       }
     />
   );
-}
+}, isSameItemRow);
