@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { BORDER, GAP } from '../theme/metrics';
 import { paletteStyles, usePalette } from '../theme/usePalette';
-import { FadingView } from './FadingView';
-import { Gradient } from './Gradient';
+import { FadingView } from './primitives/FadingView';
+import { Gradient } from './primitives/Gradient';
 import { Words } from './Words';
 
 interface Props {

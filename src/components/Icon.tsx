@@ -1,8 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { usePalette } from '../theme/usePalette';
+import { PlainText } from './primitives/PlainText';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -21,13 +21,13 @@ interface Props {
 export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
   const color = usePalette()[tone];
   return (
-    <Text
+    <PlainText
       aria-hidden
       allowFontScaling={false}
       selectable={false}
       style={{ fontFamily: ICON_FONT, fontSize: size, color }}
     >
       {glyphOf(name)}
-    </Text>
+    </PlainText>
   );
 });

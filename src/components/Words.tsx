@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import type { TextProps } from 'react-native';
 import { typeScale } from '../theme/metrics';
 import type { Tone } from '../theme/palettes';
 import { paletteStyles } from '../theme/usePalette';
+import { PlainText } from './primitives/PlainText';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -29,5 +30,5 @@ export const Words = memo(function Words({
 }: Props): ReactElement {
   const tones = useTones();
   const role = HEADINGS.has(variant) ? 'heading' : undefined;
-  return <Text role={role} style={[typeScale[variant], tones[tone], style]} {...props} />;
+  return <PlainText role={role} style={[typeScale[variant], tones[tone], style]} {...props} />;
 });

@@ -6,7 +6,7 @@ const DATABASE_NAME = 'ledger.db';
 export class NewerDatabaseError extends Error {}
 
 /** Not expo-sqlite's own helpers: its exclusive one opens a second connection without foreign keys. */
-async function inTransaction(connection: SQLiteDatabase, work: () => Promise<void>): Promise<void> {
+export async function inTransaction(connection: SQLiteDatabase, work: () => Promise<void>): Promise<void> {
   await connection.execAsync('BEGIN IMMEDIATE');
   try {
     await work();
@@ -16,16 +16,6 @@ async function inTransaction(connection: SQLiteDatabase, work: () => Promise<voi
     if (await connection.isInTransactionAsync()) await connection.execAsync('ROLLBACK');
     throw error;
   }
-}
-
-export type Statement = [sql: string, ...boundValues: string[]];
-
-/** All or nothing. One statement is that already, so it is spared the trips for BEGIN and COMMIT. */
-export function runAtomically(connection: SQLiteDatabase, statements: Statement[]): Promise<void> {
-  async function runAll(): Promise<void> {
-    for (const [sql, ...values] of statements) await connection.runAsync(sql, ...values);
-  }
-  return statements.length > 1 ? inTransaction(connection, runAll) : runAll();
 }
 
 async function migrate(connection: SQLiteDatabase): Promise<void> {

@@ -1,6 +1,7 @@
 import { remembered } from '../domain/ledger/lists';
 import type { Ledger, Settings } from '../domain/ledger/records';
-import { openConnection, runAtomically } from './connection';
+import { atomicWriter } from './atomicWriter';
+import { openConnection } from './connection';
 import {
   deleteAllRows,
   deleteRows,
@@ -44,6 +45,7 @@ function difference(before: Row[], after: Row[]): { changed: Row[]; removedIds: 
 
 export async function openLedgerDatabase(): Promise<LedgerDatabase> {
   const connection = await openConnection();
+  const write = atomicWriter(connection);
   return {
     async load() {
       const { settings, ...lists } = await readTables(connection);
@@ -52,15 +54,14 @@ export async function openLedgerDatabase(): Promise<LedgerDatabase> {
       return { ...lists, settings: values } as Ledger;
     },
     commit: (before, after) =>
-      runAtomically(
-        connection,
+      write(
         TABLE_NAMES.flatMap((table) => {
           const { changed, removedIds } = difference(rowsOf(before, table), rowsOf(after, table));
           return [...deleteRows(table, removedIds), ...upsertRows(table, changed)];
         }),
       ),
     replace: (ledger) =>
-      runAtomically(connection, [
+      write([
         ...TABLE_NAMES.map(deleteAllRows).reverse(),
         ...TABLE_NAMES.flatMap((table) => upsertRows(table, rowsOf(ledger, table))),
       ]),

@@ -22,6 +22,9 @@ void catalogue.init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,
+  // Saying so spares each look-up a test of the key's shape.
+  keySeparator: '.',
+  nsSeparator: false,
   // The text never goes into HTML.
   interpolation: { escapeValue: false },
 });

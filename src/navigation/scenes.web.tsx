@@ -16,6 +16,8 @@ const SCENE: CSSProperties = {
   contain: 'strict',
   display: 'flex',
   flexDirection: 'column',
+  // The navigators switch this on each visit, and inheriting it would restyle the whole screen.
+  pointerEvents: 'auto',
 };
 
 /** Measuring a preloaded tab has it laid out ahead of its first visit. */

@@ -41,7 +41,10 @@ export async function openDatabaseAsync() {
 
   return {
     execAsync: (sql) => run(sql, () => void database.exec(sql)),
-    runAsync: (sql, ...values) => run(sql, () => void database.run(sql, values)),
+    prepareAsync: async (sql) => ({
+      executeAsync: (...values) => run(sql, () => void database.run(sql, values)),
+      finalizeAsync: async () => undefined,
+    }),
     getFirstAsync: (sql, ...values) => run(sql, () => disk.rows(sql, ...values)[0] ?? null),
     isInTransactionAsync: async () => inTransaction,
     async closeAsync() {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/usePalette';
 import { Icon, type IconName } from '../Icon';
-import { Touchable } from './Touchable';
+import { Touchable } from '../primitives/Touchable';
 
 interface Props {
   icon: IconName;

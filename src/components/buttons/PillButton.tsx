@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import type { PressableProps } from 'react-native';
 import { BORDER, layout, TOUCH_TARGET } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/usePalette';
 import { Icon, type IconName } from '../Icon';
 import { Words } from '../Words';
-import { Touchable } from './Touchable';
+import { Touchable } from '../primitives/Touchable';
+import type { TouchableAccess } from '../primitives/touchableProps';
 
-interface Props extends Pick<
-  PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'aria-expanded' | 'disabled'
-> {
+interface Props extends TouchableAccess {
+  disabled?: boolean;
   label: string;
   look?: 'main' | 'plain' | 'danger';
   isCompact?: boolean;

@@ -6,7 +6,7 @@ import { useFormats } from '../../hooks/useFormats';
 import { t } from '../../locales';
 import { formatDay, type Formats } from '../../locales/formats';
 import { paletteStyles, usePalette } from '../../theme/usePalette';
-import { Touchable } from '../buttons/Touchable';
+import { Touchable } from '../primitives/Touchable';
 import { Words } from '../Words';
 
 const PLOT_HEIGHT = 132;

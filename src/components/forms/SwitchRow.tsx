@@ -4,7 +4,7 @@ import { Switch } from 'react-native-paper';
 import type { FieldProps } from '../../hooks/useForm';
 import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
-import { Touchable } from '../buttons/Touchable';
+import { Touchable } from '../primitives/Touchable';
 import { Words } from '../Words';
 
 interface Props extends FieldProps<boolean> {

@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import type { FieldProps } from '../../hooks/useForm';
 import { FONTS } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { PlainInput } from '../primitives/PlainInput';
 import { Words } from '../Words';
 import { FieldBox, type FieldBoxProps, useFieldStyles } from './FieldBox';
 
@@ -34,7 +35,7 @@ export function TextField({
             {prefix}
           </Words>
         ) : null}
-        <TextInput
+        <PlainInput
           aria-label={label}
           accessibilityHint={error ?? hint}
           autoComplete="off"

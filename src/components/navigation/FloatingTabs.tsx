@@ -5,8 +5,8 @@ import { t } from '../../locales';
 import type { TabRoutes } from '../../navigation/routes';
 import { BORDER, layout } from '../../theme/metrics';
 import { paletteStyles, usePalette } from '../../theme/usePalette';
-import { Touchable } from '../buttons/Touchable';
-import { Gradient } from '../Gradient';
+import { Touchable } from '../primitives/Touchable';
+import { Gradient } from '../primitives/Gradient';
 import { Icon, type IconName } from '../Icon';
 import { Words } from '../Words';
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/usePalette';
-import { Touchable } from '../buttons/Touchable';
+import { Touchable } from '../primitives/Touchable';
 import { Icon, type IconName } from '../Icon';
 import { Words } from '../Words';
 import { Chip, type ChipProps } from './Chip';

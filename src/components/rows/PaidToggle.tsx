@@ -9,7 +9,7 @@ import { t } from '../../locales';
 import { togglePaid } from '../../stores/paidMarks';
 import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
-import { Touchable } from '../buttons/Touchable';
+import { Touchable } from '../primitives/Touchable';
 import { Icon, type IconName } from '../Icon';
 import { Words } from '../Words';
 import { iconOf } from './dueItemText';

@@ -6,8 +6,14 @@ interface Row {
 
 /** Like `map`, but gives back the same list when no row changed. */
 export function revised<T>(rows: T[], revise: (row: T) => T): T[] {
-  const next = rows.map(revise);
-  return next.some((row, index) => row !== rows[index]) ? next : rows;
+  let next = rows;
+  for (let index = 0; index < rows.length; index++) {
+    const row = revise(rows[index]!);
+    if (row === rows[index]) continue;
+    if (next === rows) next = rows.slice();
+    next[index] = row;
+  }
+  return next;
 }
 
 export const revisedById = <T extends Row>(rows: T[], id: string, revise: (row: T) => T): T[] =>

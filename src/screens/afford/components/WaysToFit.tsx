@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Touchable } from '../../../components/buttons/Touchable';
+import { Touchable } from '../../../components/primitives/Touchable';
 import { Icon } from '../../../components/Icon';
 import { Words } from '../../../components/Words';
 import type { AffordAnswer } from '../../../domain/afford/checkAfford';
@@ -16,7 +16,7 @@ import { paletteStyles } from '../../../theme/usePalette';
 interface Way {
   title: string;
   detail: string;
-  values: Partial<DebtFields>;
+  values(): Partial<DebtFields>;
 }
 
 function waysToFit(fields: DebtFields, answer: AffordAnswer, formats: Formats): Way[] {
@@ -29,7 +29,7 @@ function waysToFit(fields: DebtFields, answer: AffordAnswer, formats: Formats): 
     ways.push({
       title: t('afford.ways.start', { date: day(earliestStart) }),
       detail: t('afford.ways.samePayments'),
-      values: withFirstDate(fields, earliestStart, formats),
+      values: () => withFirstDate(fields, earliestStart, formats),
     });
   }
   if (largestAmountCents) {
@@ -42,7 +42,7 @@ function waysToFit(fields: DebtFields, answer: AffordAnswer, formats: Formats): 
         fields.firstDate === today
           ? t('afford.ways.fromToday')
           : t('afford.ways.from', { date: day(fields.firstDate) }),
-      values: { amount: typedMoney(largestAmountCents), amountIs: 'total' },
+      values: () => ({ amount: typedMoney(largestAmountCents), amountIs: 'total' }),
     });
   }
   if (fewestPayments) {
@@ -51,7 +51,7 @@ function waysToFit(fields: DebtFields, answer: AffordAnswer, formats: Formats): 
       detail: t('afford.ways.aboutEach', {
         amount: money(splitEvenly(totalCents, fewestPayments).eachCents),
       }),
-      values: { amount: typedMoney(totalCents), amountIs: 'total', count: String(fewestPayments) },
+      values: () => ({ amount: typedMoney(totalCents), amountIs: 'total', count: String(fewestPayments) }),
     });
   }
   return ways;
@@ -78,7 +78,7 @@ export function WaysToFit({
 }): ReactElement[] {
   const styles = useStyles();
   return waysToFit(form.fields, answer, useFormats()).map(({ title, detail, values }, index) => (
-    <Touchable key={index} onPress={() => form.set(values)} style={[layout.row, styles.way]}>
+    <Touchable key={index} onPress={() => form.set(values())} style={[layout.row, styles.way]}>
       <Words variant="strong" style={layout.fill}>
         {title}{' '}
         <Words variant="small" tone="muted">

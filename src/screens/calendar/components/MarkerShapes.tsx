@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { glyphOf, ICON_FONT, type IconName } from '../../../components/Icon';
+import { PlainText } from '../../../components/primitives/PlainText';
 import { Words } from '../../../components/Words';
 import { type Marker, MARKERS } from '../../../domain/months/calendar';
 import { t } from '../../../locales';
@@ -30,17 +31,17 @@ export const MarkerShapes = memo(
   function MarkerShapes({ markers }: { markers: Marker[] }): ReactElement {
     const shapes = useStyles();
     return (
-      <Text aria-hidden allowFontScaling={false} style={shapes.shapes}>
+      <PlainText aria-hidden allowFontScaling={false} style={shapes.shapes}>
         {markers.map((marker) =>
           marker === 'due' || marker === 'bill' ? (
             glyphOf(SHAPES[marker])
           ) : (
-            <Text key={marker} style={shapes[marker]}>
+            <PlainText key={marker} style={shapes[marker]}>
               {glyphOf(SHAPES[marker])}
-            </Text>
+            </PlainText>
           ),
         )}
-      </Text>
+      </PlainText>
     );
   },
   (before, after) => before.markers.join() === after.markers.join(),

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
-import { Touchable } from '../../../components/buttons/Touchable';
+import { Touchable } from '../../../components/primitives/Touchable';
 import { Words } from '../../../components/Words';
 import { FIRST_WEEKDAY } from '../../../device/region';
-import { type Day, dayOfMonth, plusDays } from '../../../domain/dates/day';
+import { type Day, dayOfMonth, monthOf, plusDays } from '../../../domain/dates/day';
 import { type CalendarDay, columnOf } from '../../../domain/months/calendar';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
@@ -34,37 +33,32 @@ const useStyles = paletteStyles(({ field, border }) => ({
 const MARKER_NAMES = t('daily.markers', { returnObjects: true });
 
 interface CellProps extends CalendarDay {
-  dayName: string;
+  /** Says all that the cell shows. */
+  label: string;
   isToday: boolean;
   onOpen(day: Day): void;
 }
 
-function isSameCell({ markers: before, ...restBefore }: CellProps, { markers, ...rest }: CellProps): boolean {
-  return shallow(before, markers) && shallow(restBefore, rest);
-}
-
-const DayCell = memo(function DayCell({ day, markers, dayName, isToday, onOpen }: CellProps): ReactElement {
-  const styles = useStyles();
-  const number = dayOfMonth(day);
-  const tone = markers.includes('overdue') ? 'over' : 'text';
-  const label = [
-    dayName,
-    ...(isToday ? [t('common.today')] : []),
-    ...markers.map((marker) => MARKER_NAMES[marker]),
-  ];
-  return (
-    <Touchable
-      aria-label={label.join(', ')}
-      onPress={() => onOpen(day)}
-      style={[styles.cell, isToday && styles.today]}
-    >
-      <Words variant={isToday ? 'strong' : 'body'} tone={tone} maxFontSizeMultiplier={1.6}>
-        {number}
-      </Words>
-      <MarkerShapes markers={markers} />
-    </Touchable>
-  );
-}, isSameCell);
+const DayCell = memo(
+  function DayCell({ day, markers, label, isToday, onOpen }: CellProps): ReactElement {
+    const styles = useStyles();
+    const tone = markers.includes('overdue') ? 'over' : 'text';
+    return (
+      <Touchable
+        aria-label={label}
+        onPress={() => onOpen(day)}
+        style={[styles.cell, isToday && styles.today]}
+      >
+        <Words variant={isToday ? 'strong' : 'body'} tone={tone} maxFontSizeMultiplier={1.6}>
+          {dayOfMonth(day)}
+        </Words>
+        <MarkerShapes markers={markers} />
+      </Touchable>
+    );
+  },
+  (before, after) =>
+    before.day === after.day && before.label === after.label && before.onOpen === after.onOpen,
+);
 
 const WEEKDAYS = Array.from({ length: 7 }, (_, column) =>
   formatDay(plusDays(A_SUNDAY, FIRST_WEEKDAY + column), 'EEE'),
@@ -96,20 +90,22 @@ interface Props {
 /** One wrapping row, so that from month to month each cell keeps its number and only moves. */
 export function MonthGrid({ days, onOpen }: Props): ReactElement {
   const styles = useStyles();
-  const formats = useFormats();
+  const { month, today } = useFormats();
+  const first = days[0]!.day;
+  const monthName = month(monthOf(first));
+  const labelOf = ({ day, markers }: CalendarDay): string =>
+    [
+      `${dayOfMonth(day)} ${monthName}`,
+      ...(day === today ? [t('common.today')] : []),
+      ...markers.map((marker) => MARKER_NAMES[marker]),
+    ].join(', ');
   return (
     <View>
       <WeekdayNames />
       <View style={styles.grid}>
-        <View style={{ width: `${columnOf(days[0]!.day, FIRST_WEEKDAY) * COLUMN_PERCENT}%` }} />
+        <View style={{ width: `${columnOf(first, FIRST_WEEKDAY) * COLUMN_PERCENT}%` }} />
         {days.map((cell, index) => (
-          <DayCell
-            key={index}
-            {...cell}
-            dayName={formats.day(cell.day)}
-            isToday={cell.day === formats.today}
-            onOpen={onOpen}
-          />
+          <DayCell key={index} {...cell} label={labelOf(cell)} isToday={cell.day === today} onOpen={onOpen} />
         ))}
       </View>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
-import { FADE } from '../theme/metrics';
+import { FADE } from '../../theme/metrics';
 
 const FADE_IN: CSSAnimationProperties = { animationName: FADE.keyframes, animationDuration: FADE.ms };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { FADE } from '../theme/metrics';
+import { FADE } from '../../theme/metrics';
 
 const fadeIn = StyleSheet.create({
   view: { animationKeyframes: [FADE.keyframes], animationDuration: `${FADE.ms}ms` } as ViewStyle,
