@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { BORDER, GAP } from '../theme/metrics';
 import { paletteStyles, usePalette } from '../theme/usePalette';
+import { Box } from './primitives/Box';
 import { FadingView } from './primitives/FadingView';
 import { Gradient } from './primitives/Gradient';
 import { Words } from './Words';
@@ -49,7 +50,7 @@ export function AnswerCard({ children }: { children: ReactNode }): ReactElement 
   return (
     <Card style={styles.answer}>
       <Gradient colors={usePalette().answer} isDiagonal style={StyleSheet.absoluteFill} />
-      <View style={styles.glow} />
+      <Box style={styles.glow} />
       {children}
     </Card>
   );

@@ -7,6 +7,7 @@ import { t } from '../locales';
 import { GAP, GUTTER, layout } from '../theme/metrics';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './buttons/IconButton';
+import { Box } from './primitives/Box';
 import { Words } from './Words';
 
 export interface ScreenFrameProps {
@@ -53,14 +54,14 @@ export function ScreenFrame({
   return (
     <Backdrop>
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, layout.column, { paddingTop: top }]}>
-        <View style={[styles.header, onBack && styles.headerWithBack]}>
+        <Box style={[styles.header, onBack && styles.headerWithBack]}>
           {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
           <Words variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5} style={layout.fill}>
             {title}
           </Words>
           {action}
-        </View>
-        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        </Box>
+        {pinned ? <Box style={styles.pinned}>{pinned}</Box> : null}
         {isList ? (
           children
         ) : (
@@ -75,7 +76,7 @@ export function ScreenFrame({
           </ScrollView>
         )}
         {footer ? (
-          <View style={[styles.content, styles.footer, { paddingBottom: bottomSpace }]}>{footer}</View>
+          <Box style={[styles.content, styles.footer, { paddingBottom: bottomSpace }]}>{footer}</Box>
         ) : null}
       </KeyboardAvoidingView>
     </Backdrop>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type AffordAnswer, totalOf } from '../../domain/afford/checkAfford';
 import { cautionsFor, tightestMonth } from '../../domain/afford/explain';
 import type { Proposal } from '../../domain/afford/proposal';
@@ -12,6 +12,7 @@ import { PillButton } from '../buttons/PillButton';
 import { AnswerCard } from '../Card';
 import { Icon } from '../Icon';
 import { NoteLine } from '../messages/NoteLine';
+import { Box } from '../primitives/Box';
 import { Words } from '../Words';
 import { cautionLines, overLines, planSentence } from './verdictText';
 
@@ -48,20 +49,20 @@ export function VerdictCard({ book, proposal, answer, hasStarted, children }: Pr
 
   return (
     <AnswerCard>
-      <View role="status" aria-live="polite" style={styles.answer}>
+      <Box role="status" aria-live="polite" style={styles.answer}>
         {overLines(answer, limitCents, formats).map((line, place) => (
           <NoteLine key={place} icon="alert-circle" tone="over" text={line} />
         ))}
-        <View style={layout.row}>
+        <Box style={layout.row}>
           {verdict === 'fits' && <Icon name="check-circle" size={28} tone="fits" />}
           <Words variant="display" tone={verdict === 'fits' ? 'fits' : 'text'} style={layout.fill}>
             {headline}
           </Words>
-        </View>
+        </Box>
         <Words>
           {[lead, planSentence(proposal, answer.payments, formats), reason].filter(Boolean).join(' ')}
         </Words>
-      </View>
+      </Box>
       {verdict === 'no_limit' && (
         <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />
       )}

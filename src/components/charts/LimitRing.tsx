@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { usePalette } from '../../theme/usePalette';
+import { Box } from '../primitives/Box';
 
 const SIZE = 136;
 const THICKNESS = 14;
@@ -25,7 +26,7 @@ export function LimitRing({ paidCents, dueCents, limitCents, children }: Props):
     [paidCents, palette.text],
   ];
   return (
-    <View style={styles.ring}>
+    <Box style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={styles.fromTheTop}>
         {arcs.map(([cents, colour], index) => (
           <Circle
@@ -41,7 +42,7 @@ export function LimitRing({ paidCents, dueCents, limitCents, children }: Props):
         ))}
       </Svg>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { type AffordMonth, totalOf } from '../../domain/afford/checkAfford';
 import type { Month } from '../../domain/dates/day';
 import { useFormats } from '../../hooks/useFormats';
 import { t } from '../../locales';
 import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { Box } from '../primitives/Box';
 import { Words } from '../Words';
 import { MonthBar, yOf } from './MonthBar';
 import { Swatch } from './Swatch';
@@ -33,7 +34,7 @@ export function MonthChart({ months, limitCents, focusMonth, selectedMonth, onSe
   useEffect(() => list.current?.scrollToOffset({ offset, animated: false }), [offset]);
 
   return (
-    <View style={styles.chart}>
+    <Box style={styles.chart}>
       <FlatList
         ref={list}
         horizontal
@@ -53,7 +54,7 @@ export function MonthChart({ months, limitCents, focusMonth, selectedMonth, onSe
         )}
       />
       {limitCents !== null && (
-        <View style={[styles.aboveLimit, { height: yOf(limitCents, topCents) - 1 }]}>
+        <Box style={[styles.aboveLimit, { height: yOf(limitCents, topCents) - 1 }]}>
           <Words
             variant="tiny"
             maxFontSizeMultiplier={1.2}
@@ -61,14 +62,14 @@ export function MonthChart({ months, limitCents, focusMonth, selectedMonth, onSe
           >
             {t('afford.chart.limit', { amount: money(limitCents) })}
           </Words>
-        </View>
+        </Box>
       )}
-      <View style={layout.wrap}>
+      <Box style={layout.wrap}>
         <Swatch colour={palette.chart} label={t('afford.chart.existing')} />
         <Swatch colour={palette.text} label={t('afford.thisPurchase')} />
         <Swatch colour={palette.over} label={t('afford.chart.over')} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

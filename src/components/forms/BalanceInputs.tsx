@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { BalanceFields } from '../../domain/forms/cardForm';
 import type { FieldSet } from '../../hooks/useForm';
 import { t } from '../../locales';
 import { layout } from '../../theme/metrics';
+import { Box } from '../primitives/Box';
 import { Words } from '../Words';
 import { SwitchRow } from './SwitchRow';
 import { AmountField } from './TextField';
@@ -12,7 +12,7 @@ import { AmountField } from './TextField';
 export function BalanceInputs({ form }: { form: Omit<FieldSet<BalanceFields>, 'set'> }): ReactElement {
   return (
     <>
-      <View style={layout.fields}>
+      <Box style={layout.fields}>
         <AmountField label={t('debts.card.balance')} basis={140} {...form.field('balance')} />
         <AmountField
           label={t('debts.card.planned')}
@@ -20,7 +20,7 @@ export function BalanceInputs({ form }: { form: Omit<FieldSet<BalanceFields>, 's
           placeholder={form.fields.balance}
           {...form.field('planned')}
         />
-      </View>
+      </Box>
       <Words variant="small" tone="muted">
         {t('debts.card.plannedHint')}
       </Words>

@@ -1,8 +1,9 @@
 import { type CSSProperties, type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EARLIEST_DAY, LATEST_DAY } from '../../domain/limits';
 import { FONTS } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { Box } from '../primitives/Box';
 import { Words } from '../Words';
 import type { DayInputProps } from './dayInputProps';
 import { useFieldStyles } from './FieldBox';
@@ -31,7 +32,7 @@ export function DayInput({
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   return (
-    <View style={[input, styles.whole]}>
+    <Box style={[input, styles.whole]}>
       <Words aria-hidden variant="strong" style={[styles.words, isFocused && styles.hidden]}>
         {text}
       </Words>
@@ -52,7 +53,7 @@ export function DayInput({
           opacity: isFocused ? 1 : 0,
         }}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { BORDER, FONTS, layout, TOUCH_TARGET } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/usePalette';
+import { Box } from '../primitives/Box';
 import { Words } from '../Words';
 
 export interface FieldBoxProps {
@@ -56,21 +57,21 @@ export function FieldBox({ label, error, hint, basis, isFocused, accessory, chil
   const styles = useFieldStyles();
   const { fontScale } = useWindowDimensions();
   return (
-    <View
+    <Box
       style={[
         styles.whole,
         basis !== undefined && { flexBasis: basis * fontScale, flexGrow: 1, flexShrink: 1 },
       ]}
     >
-      <View style={[styles.box, isFocused && styles.focused, !!error && styles.wrong]}>
-        <View style={layout.fill}>
+      <Box style={[styles.box, isFocused && styles.focused, !!error && styles.wrong]}>
+        <Box style={layout.fill}>
           <Words variant="label" tone="muted" style={styles.label}>
             {label}
           </Words>
           {children}
-        </View>
+        </Box>
         {accessory}
-      </View>
+      </Box>
       {error ? (
         <Words role="alert" variant="small" tone="over">
           {error}
@@ -80,6 +81,6 @@ export function FieldBox({ label, error, hint, basis, isFocused, accessory, chil
           {hint}
         </Words>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,12 +1,12 @@
 // The inputs of an even plan, shared by Afford and the Debt form.
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { DebtFields } from '../../domain/forms/debtForm';
 import { INTERVAL_UNITS } from '../../domain/forms/planForm';
 import type { FieldSet } from '../../hooks/useForm';
 import { t } from '../../locales';
 import { layout } from '../../theme/metrics';
 import { IconButton } from '../buttons/IconButton';
+import { Box } from '../primitives/Box';
 import { Choices } from './Choices';
 import { AmountField, CountField } from './TextField';
 
@@ -36,14 +36,14 @@ export function PriceField({ form }: Props): ReactElement {
 export function CountAndInterval({ form }: Props): ReactElement {
   return (
     <>
-      <View style={layout.fields}>
+      <Box style={layout.fields}>
         <CountField label={t('afford.count')} basis={100} {...form.field('count')} />
         <CountField
           label={t('afford.every', { unit: form.fields.unit })}
           basis={100}
           {...form.field('every')}
         />
-      </View>
+      </Box>
       <Choices
         label={t('afford.unit')}
         options={INTERVAL_UNITS}

@@ -4,6 +4,7 @@ import { Switch } from 'react-native-paper';
 import type { FieldProps } from '../../hooks/useForm';
 import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { Box } from '../primitives/Box';
 import { Touchable } from '../primitives/Touchable';
 import { Words } from '../Words';
 
@@ -26,14 +27,14 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement
       onPress={() => onChange(!value)}
       style={[layout.row, styles.row]}
     >
-      <View style={layout.fill}>
+      <Box style={layout.fill}>
         <Words>{label}</Words>
         {hint ? (
           <Words variant="small" tone="muted">
             {hint}
           </Words>
         ) : null}
-      </View>
+      </Box>
       <View aria-hidden style={styles.decoration} {...DECORATION}>
         <Switch value={value} color={chart} />
       </View>

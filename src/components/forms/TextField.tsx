@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 import { useFormats } from '../../hooks/useFormats';
 import type { FieldProps } from '../../hooks/useForm';
 import { FONTS } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
+import { Box } from '../primitives/Box';
 import { PlainInput } from '../primitives/PlainInput';
 import { Words } from '../Words';
 import { FieldBox, type FieldBoxProps, useFieldStyles } from './FieldBox';
@@ -29,7 +30,7 @@ export function TextField({
   const [isFocused, setFocused] = useState(false);
   return (
     <FieldBox {...{ label, error, hint, basis, isFocused, accessory }}>
-      <View style={styles.line}>
+      <Box style={styles.line}>
         {prefix ? (
           <Words aria-hidden variant="strong" style={styles.prefix}>
             {prefix}
@@ -46,7 +47,7 @@ export function TextField({
           style={[fieldStyles.input, input.multiline && styles.multiline, style]}
           {...input}
         />
-      </View>
+      </Box>
     </FieldBox>
   );
 }

@@ -8,6 +8,7 @@ import { t } from '../../locales';
 import { GAP, layout } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/usePalette';
 import { IconButton } from '../buttons/IconButton';
+import { Box } from '../primitives/Box';
 import { Words } from '../Words';
 
 interface Props {
@@ -41,22 +42,22 @@ export function BottomSheet({ title, onClose, children }: Props): ReactElement {
     <Portal>
       <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.layer}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[layout.column, styles.sheet]}>
+        <Box style={[layout.column, styles.sheet]}>
           <GestureDetector gesture={swipeDown}>
             <View collapsable={false} style={styles.head}>
-              <View style={styles.handle} />
-              <View style={layout.row}>
+              <Box style={styles.handle} />
+              <Box style={layout.row}>
                 <Words variant="heading" style={layout.fill}>
                   {title}
                 </Words>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-              </View>
+              </Box>
             </View>
           </GestureDetector>
           <ScrollView contentContainerStyle={[styles.body, { paddingBottom: bottom + 20 }]}>
             {children}
           </ScrollView>
-        </View>
+        </Box>
       </View>
     </Portal>
   );

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 import { Icon, type IconName } from '../Icon';
+import { Box } from '../primitives/Box';
 import { Words } from '../Words';
 
 interface Props {
@@ -13,12 +14,12 @@ interface Props {
 
 export const NoteLine = memo(function NoteLine({ icon, text, tone = 'text' }: Props): ReactElement {
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Icon name={icon} size={18} tone={tone} />
       <Words variant={tone === 'over' ? 'smallStrong' : 'small'} tone={tone} style={layout.fill}>
         {text}
       </Words>
-    </View>
+    </Box>
   );
 });
 

@@ -5,6 +5,7 @@ import { t } from '../../locales';
 import type { TabRoutes } from '../../navigation/routes';
 import { BORDER, layout } from '../../theme/metrics';
 import { paletteStyles, usePalette } from '../../theme/usePalette';
+import { Box } from '../primitives/Box';
 import { Touchable } from '../primitives/Touchable';
 import { Gradient } from '../primitives/Gradient';
 import { Icon, type IconName } from '../Icon';
@@ -53,9 +54,9 @@ const TabButton = memo(function TabButton({ name, isActive, onOpen }: TabProps):
   const styles = useStyles();
   return (
     <Touchable role="tab" aria-selected={isActive} onPress={() => onOpen(name)} style={styles.tab}>
-      <View style={[styles.disc, isActive && styles.active]}>
+      <Box style={[styles.disc, isActive && styles.active]}>
         <Icon name={TAB_ICONS[name]} tone={isActive ? 'inverse' : 'text'} />
-      </View>
+      </Box>
       <Words variant="tiny" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
         {t(`common.tabs.${name}`)}
       </Words>

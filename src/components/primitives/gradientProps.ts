@@ -1,6 +1,6 @@
-import type { ViewProps } from 'react-native';
+import type { BoxProps } from './boxProps';
 
-export interface GradientProps extends ViewProps {
+export interface GradientProps extends BoxProps {
   colors: [string, string];
   /** Otherwise it runs from top to bottom. */
   isDiagonal?: boolean;

@@ -1,9 +1,19 @@
 /* React Native's defaults. `:where` lets any other style win. */
-:where(.text, .touchable) {
+:where(.box, .text, .touchable) {
   position: relative;
   box-sizing: border-box;
   min-width: 0;
   border: 0 solid;
+}
+
+:where(.box, .touchable) {
+  z-index: 0;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-height: 0;
 }
 
 :where(.text) {
@@ -13,11 +23,6 @@
 }
 
 :where(.touchable) {
-  z-index: 0;
-  display: flex;
-  flex-direction: column;
-  flex-shrink: 0;
-  align-items: stretch;
   padding: 0;
   background: none;
   cursor: pointer;

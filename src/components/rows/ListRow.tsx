@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { layout } from '../../theme/metrics';
 import { paletteStyles } from '../../theme/usePalette';
+import { Box } from '../primitives/Box';
 import { Touchable } from '../primitives/Touchable';
 import { Icon, type IconName } from '../Icon';
 import { Words } from '../Words';
@@ -45,16 +45,16 @@ export function ListRow({
   const content = (
     <>
       {icon && (
-        <View style={styles.icon}>
+        <Box style={styles.icon}>
           <Icon name={icon} size={20} />
-        </View>
+        </Box>
       )}
-      <View style={layout.fill}>
-        <View style={layout.spread}>
+      <Box style={layout.fill}>
+        <Box style={layout.spread}>
           <Words style={layout.shrink}>{title}</Words>
           {amount ? <Words variant="strong">{amount}</Words> : null}
-        </View>
-        <View style={styles.details}>
+        </Box>
+        <Box style={styles.details}>
           {detail ? (
             <Words variant="small" tone="muted" style={layout.shrink}>
               {detail}
@@ -63,23 +63,23 @@ export function ListRow({
           {chips.map((chip) => (
             <Chip key={chip.text} {...chip} />
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </>
   );
   const label = [title, amount, detail, ...chips.map(({ text }) => text)].filter(Boolean).join(', ');
   return (
-    <View style={layout.row}>
+    <Box style={layout.row}>
       {onPress ? (
         <Touchable aria-label={label} onPress={onPress} style={styles.main}>
           {content}
         </Touchable>
       ) : (
-        <View accessible role="group" aria-label={label} style={styles.main}>
+        <Box accessible role="group" aria-label={label} style={styles.main}>
           {content}
-        </View>
+        </Box>
       )}
       {action}
-    </View>
+    </Box>
   );
 }

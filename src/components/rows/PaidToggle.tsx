@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { canBeMarked } from '../../domain/changes/marks';
 import { monthOf } from '../../domain/dates/day';
 import type { DueItem } from '../../domain/months/dueItem';
@@ -9,6 +9,7 @@ import { t } from '../../locales';
 import { togglePaid } from '../../stores/paidMarks';
 import { layout, TOUCH_TARGET } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
+import { Box } from '../primitives/Box';
 import { Touchable } from '../primitives/Touchable';
 import { Icon, type IconName } from '../Icon';
 import { Words } from '../Words';
@@ -57,9 +58,9 @@ export function PaidToggle({ item }: { item: DueItem }): ReactElement {
     );
   }
   return (
-    <View style={styles.action}>
+    <Box style={styles.action}>
       <Icon name={iconOf(item)} tone="muted" />
-    </View>
+    </Box>
   );
 }
 

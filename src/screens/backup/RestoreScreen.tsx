@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Card } from '../../components/Card';
 import { NoteLine } from '../../components/messages/NoteLine';
+import { Box } from '../../components/primitives/Box';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Words } from '../../components/Words';
 import { t } from '../../locales';
@@ -48,9 +48,9 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         <Card>
           <Words>{t('safety.restore.intro')}</Words>
           {refusal ? (
-            <View accessible role="alert">
+            <Box accessible role="alert">
               <NoteLine icon="alert-circle" tone="over" text={refusal} />
-            </View>
+            </Box>
           ) : null}
         </Card>
       )}

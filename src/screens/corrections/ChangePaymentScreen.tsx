@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/forms/DateField';
 import { FormFrame } from '../../components/forms/FormFrame';
 import { AmountField } from '../../components/forms/TextField';
+import { Box } from '../../components/primitives/Box';
 import { Words } from '../../components/Words';
 import { changePayment, skipPayment } from '../../domain/changes/corrections';
 import { readPaymentForm } from '../../domain/forms/amountForms';
@@ -30,10 +30,10 @@ export function ChangePaymentScreen({ route: { params } }: ScreenProps<'ChangePa
       onSave={(changed) => applyUndoably(changePayment(id, changed), t('debts.change.done'))}
     >
       <Card>
-        <View style={layout.fields}>
+        <Box style={layout.fields}>
           <AmountField label={t('common.amount')} basis={140} {...form.field('amount')} />
           <DateField label={t('debts.form.dueDate')} basis={140} {...form.field('dueDate')} />
-        </View>
+        </Box>
         <Words variant="small" tone="muted">
           {t('debts.change.hint')}
         </Words>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
+import { Box } from '../../components/primitives/Box';
 import { Chip } from '../../components/rows/Chip';
 import { deadlineText, urgencyChip } from '../../components/rows/looks';
 import { ScreenFrame } from '../../components/ScreenFrame';
@@ -54,10 +54,10 @@ export function DebtDetailScreen({ navigation, route }: ScreenProps<'DebtDetail'
       action={<IconButton icon="pencil" label={t('common.edit')} onPress={edit} />}
       pinned={
         deadline && (
-          <View style={layout.wrap}>
+          <Box style={layout.wrap}>
             <Words variant="strong">{deadlineText(deadline, formats)}</Words>
             <Chip {...urgencyChip(deadline)} />
-          </View>
+          </Box>
         )
       }
     >

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Choices } from '../../components/forms/Choices';
 import { Prompt } from '../../components/messages/Prompt';
+import { Box } from '../../components/primitives/Box';
 import { ScreenFrame, useBottomSpace } from '../../components/ScreenFrame';
 import { DEBT_FILTERS, type DebtFilter } from '../../domain/debts/standing';
 import { useBook } from '../../hooks/useBook';
@@ -29,7 +30,7 @@ export function LedgerScreen(): ReactElement {
   );
 
   const header = (
-    <View style={layout.stack}>
+    <Box style={layout.stack}>
       <Choices
         label={t('debts.show')}
         options={SEGMENTS}
@@ -49,20 +50,20 @@ export function LedgerScreen(): ReactElement {
       {entries.length === 0 && (
         <Prompt {...t(`debts.empty.${showsDebts ? filter : 'recurring'}`, { returnObjects: true })} />
       )}
-    </View>
+    </Box>
   );
 
   return (
     <ScreenFrame title={t('common.tabs.Ledger')} isList>
       <CardList entries={entries} header={header} />
-      <View style={[styles.add, { bottom }]}>
+      <Box style={[styles.add, { bottom }]}>
         <IconButton
           icon="plus"
           isMain
           label={t(`debts.add.${segment}`)}
           onPress={() => navigation.navigate('KindPicker', { of: segment })}
         />
-      </View>
+      </Box>
     </ScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '../../components/Backdrop';
+import { Box } from '../../components/primitives/Box';
 import { useLedgerStore } from '../../stores/ledgerStore';
 import { keepLocking, useLockStore } from '../../stores/lockStore';
 import { layout } from '../../theme/metrics';
@@ -21,7 +22,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
       <View aria-hidden={isCovered} collapsable={false} style={[layout.fill, isCovered && styles.hidden]}>
         {hasOpened && children}
       </View>
-      {isCovered && <View style={StyleSheet.absoluteFill}>{isLocked ? <LockScreen /> : <Backdrop />}</View>}
+      {isCovered && <Box style={StyleSheet.absoluteFill}>{isLocked ? <LockScreen /> : <Backdrop />}</Box>}
     </>
   );
 }

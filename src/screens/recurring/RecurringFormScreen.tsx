@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Choices } from '../../components/forms/Choices';
 import { DateField } from '../../components/forms/DateField';
 import { FormFrame } from '../../components/forms/FormFrame';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { AmountField, TextField } from '../../components/forms/TextField';
+import { Box } from '../../components/primitives/Box';
 import { deleteRecord, saveRecord } from '../../domain/changes/records';
 import { readRecurringForm, type RecurringFields } from '../../domain/forms/recordForms';
 import { RECURRING_FREQUENCIES } from '../../domain/ledger/records';
@@ -48,10 +48,10 @@ export function RecurringFormScreen({ route: { params } }: ScreenProps<'Recurrin
     >
       <Card>
         <TextField label={t('common.name')} {...form.field('name')} />
-        <View style={layout.fields}>
+        <Box style={layout.fields}>
           <AmountField label={t('common.amount')} basis={140} {...form.field('amount')} />
           <DateField label={t('recurring.firstDate')} basis={140} {...form.field('nextDate')} />
-        </View>
+        </Box>
         <Choices
           label={t('recurring.frequency')}
           options={RECURRING_FREQUENCIES}

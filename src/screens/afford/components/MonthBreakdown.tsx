@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/primitives/Box';
 import { DueRow } from '../../../components/rows/DueRow';
 import { FirstFew } from '../../../components/rows/FirstFew';
 import { ListRow } from '../../../components/rows/ListRow';
@@ -27,14 +27,14 @@ export function MonthBreakdown({ book, answer, month }: Props): ReactElement {
   const lines = monthLines(book, answer, month.month);
   return (
     <>
-      <View style={layout.spread}>
+      <Box style={layout.spread}>
         <Words variant="heading">{formats.month(month.month)}</Words>
         <Words variant="strong" tone={totalCents > (limitCents ?? Infinity) ? 'over' : 'text'}>
           {limitCents === null
             ? money(totalCents)
             : t('common.amountOf', { amount: money(totalCents), whole: money(limitCents) })}
         </Words>
-      </View>
+      </Box>
       {lines.length === 0 && <Words tone="muted">{t('afford.chart.nothingDue')}</Words>}
       <FirstFew items={lines} atFirst={12}>
         {(line) =>

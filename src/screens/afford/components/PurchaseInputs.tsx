@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Card } from '../../../components/Card';
 import { DateField } from '../../../components/forms/DateField';
 import { CountAndInterval, PriceField } from '../../../components/forms/PlanInputs';
 import { NoteLine } from '../../../components/messages/NoteLine';
+import { Box } from '../../../components/primitives/Box';
 import {
   PRESET_NAMES,
   type PresetName,
@@ -60,7 +60,7 @@ export function PurchaseInputs({ form, isListed }: Props): ReactElement {
 
   return (
     <Card>
-      <View style={layout.fields}>
+      <Box style={layout.fields}>
         <PriceField form={form} />
         <DateField
           label={t('afford.firstPayment')}
@@ -70,8 +70,8 @@ export function PurchaseInputs({ form, isListed }: Props): ReactElement {
           error={dateError}
           onChange={(day) => revisePurchase((current) => withFirstDate(current, day, formats), formats.today)}
         />
-      </View>
-      <View style={layout.wrap}>
+      </Box>
+      <Box style={layout.wrap}>
         <Presets chosen={preset} />
         {!isZeroPercent && (
           <PillButton
@@ -84,7 +84,7 @@ export function PurchaseInputs({ form, isListed }: Props): ReactElement {
             onPress={() => setWantsCustom(!isEditing)}
           />
         )}
-      </View>
+      </Box>
       {isEditing && <CountAndInterval form={form} />}
       {isUneven && (
         <NoteLine

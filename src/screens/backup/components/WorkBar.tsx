@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
+import { Box } from '../../../components/primitives/Box';
 import { Words } from '../../../components/Words';
 import { layout } from '../../../theme/metrics';
 
@@ -13,19 +14,19 @@ interface Props {
 /** Stands in a footer in place of the button that started the work. */
 export function WorkBar({ label, done }: Props): ReactElement {
   return (
-    <View style={styles.whole}>
+    <Box style={styles.whole}>
       <Words variant="strong" aria-live="polite" style={layout.centred}>
         {label}
       </Words>
-      <View style={styles.bar}>
+      <Box style={styles.bar}>
         <ProgressBar
           aria-label={label}
           aria-valuenow={Math.round(done * 100)}
           progress={done}
           style={styles.bar}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

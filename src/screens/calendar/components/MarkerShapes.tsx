@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { glyphOf, ICON_FONT, type IconName } from '../../../components/Icon';
+import { Box } from '../../../components/primitives/Box';
 import { PlainText } from '../../../components/primitives/PlainText';
 import { Words } from '../../../components/Words';
 import { type Marker, MARKERS } from '../../../domain/months/calendar';
@@ -49,16 +50,16 @@ export const MarkerShapes = memo(
 
 export const MarkerKey = memo(function MarkerKey(): ReactElement {
   return (
-    <View style={[layout.wrap, styles.key]}>
+    <Box style={[layout.wrap, styles.key]}>
       {MARKERS.map((marker) => (
-        <View key={marker} style={styles.entry}>
+        <Box key={marker} style={styles.entry}>
           <MarkerShapes markers={[marker]} />
           <Words variant="small" tone="muted">
             {t(`daily.markers.${marker}`)}
           </Words>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 });
 

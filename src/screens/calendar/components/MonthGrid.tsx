@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../../components/primitives/Box';
 import { Touchable } from '../../../components/primitives/Touchable';
 import { Words } from '../../../components/Words';
 import { FIRST_WEEKDAY } from '../../../device/region';
@@ -66,7 +66,7 @@ const WEEKDAYS = Array.from({ length: 7 }, (_, column) =>
 
 const WeekdayNames = memo(function WeekdayNames(): ReactElement {
   return (
-    <View aria-hidden style={useStyles().grid}>
+    <Box aria-hidden style={useStyles().grid}>
       {WEEKDAYS.map((name) => (
         <Words
           key={name}
@@ -78,7 +78,7 @@ const WeekdayNames = memo(function WeekdayNames(): ReactElement {
           {name}
         </Words>
       ))}
-    </View>
+    </Box>
   );
 });
 
@@ -100,14 +100,14 @@ export function MonthGrid({ days, onOpen }: Props): ReactElement {
       ...markers.map((marker) => MARKER_NAMES[marker]),
     ].join(', ');
   return (
-    <View>
+    <Box>
       <WeekdayNames />
-      <View style={styles.grid}>
-        <View style={{ width: `${columnOf(first, FIRST_WEEKDAY) * COLUMN_PERCENT}%` }} />
+      <Box style={styles.grid}>
+        <Box style={{ width: `${columnOf(first, FIRST_WEEKDAY) * COLUMN_PERCENT}%` }} />
         {days.map((cell, index) => (
           <DayCell key={index} {...cell} label={labelOf(cell)} isToday={cell.day === today} onOpen={onOpen} />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

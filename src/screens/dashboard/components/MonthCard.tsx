@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { AnswerCard } from '../../../components/Card';
 import { LimitRing } from '../../../components/charts/LimitRing';
 import { Swatch } from '../../../components/charts/Swatch';
+import { Box } from '../../../components/primitives/Box';
 import { Words } from '../../../components/Words';
 import type { MonthStanding } from '../../../domain/months/standing';
 import { useFormats } from '../../../hooks/useFormats';
@@ -26,8 +27,8 @@ export function MonthCard(standing: MonthStanding): ReactElement {
 
   return (
     <AnswerCard>
-      <View style={styles.body}>
-        <View
+      <Box style={styles.body}>
+        <Box
           accessible
           role="img"
           aria-label={t(limitCents === null ? 'daily.ringWithoutLimit' : 'daily.ring', { due, ofLimit })}
@@ -44,34 +45,34 @@ export function MonthCard(standing: MonthStanding): ReactElement {
               {ofLimit}
             </Words>
           </LimitRing>
-        </View>
-        <View style={styles.figures}>
-          <View accessible>
+        </Box>
+        <Box style={styles.figures}>
+          <Box accessible>
             <Swatch variant="label" colour={palette.text} label={t('common.paid')} />
             <Words variant="strong">{money(paidCents)}</Words>
-          </View>
-          <View accessible>
+          </Box>
+          <Box accessible>
             <Swatch
               variant="label"
               colour={isOver ? palette.over : palette.chart}
               label={t('daily.stillToPay')}
             />
             <Words variant="strong">{money(dueCents - paidCents)}</Words>
-          </View>
+          </Box>
           {limitCents === null ? (
             <PillButton label={t('afford.setLimit')} isCompact onPress={() => navigation.navigate('Limit')} />
           ) : (
-            <View accessible>
+            <Box accessible>
               <Words variant="label" tone="muted">
                 {t(isOver ? 'daily.overLimit' : 'daily.leftInLimit')}
               </Words>
               <Words variant="strong" tone={isOver ? 'over' : 'fits'}>
                 {money(Math.abs(limitCents - dueCents))}
               </Words>
-            </View>
+            </Box>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </AnswerCard>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { PillButton } from '../../../components/buttons/PillButton';
 import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { Box } from '../../../components/primitives/Box';
 import { FirstFew } from '../../../components/rows/FirstFew';
 import { Words } from '../../../components/Words';
 import { recordPayment } from '../../../domain/changes/corrections';
@@ -40,7 +40,7 @@ export function PlanDetail({ book, standing }: { book: MonthBook; standing: Debt
     <>
       {isActive && (
         <Card>
-          <View style={layout.wrap}>
+          <Box style={layout.wrap}>
             {(['payment', 'refund'] as const).map((what) => (
               <PillButton
                 key={what}
@@ -58,7 +58,7 @@ export function PlanDetail({ book, standing }: { book: MonthBook; standing: Debt
               grows
               onPress={() => void payOff()}
             />
-          </View>
+          </Box>
           <SwitchRow
             label={t('debts.autoPay')}
             hint={t('debts.autoPayHint')}

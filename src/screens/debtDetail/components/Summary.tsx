@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AnswerCard } from '../../../components/Card';
+import { Box } from '../../../components/primitives/Box';
 import { Chip } from '../../../components/rows/Chip';
 import { Fact } from '../../../components/rows/Fact';
 import { OVERDUE_CHIP } from '../../../components/rows/looks';
@@ -51,16 +51,16 @@ export function Summary({ book, standing }: { book: MonthBook; standing: DebtSta
   const [statement] = statementsOf(book.ledger, debt.id);
   return (
     <AnswerCard>
-      <View>
+      <Box>
         <Words variant="label" tone="muted">
           {t(statement ? 'debts.card.lastBalance' : 'debts.remaining')}
         </Words>
-        <View style={layout.wrap}>
+        <Box style={layout.wrap}>
           <Words variant="display">{money(balanceCents)}</Words>
           {isOverdue && <Chip {...OVERDUE_CHIP} />}
           {debt.status !== 'active' && <Chip text={t(`debts.status.${debt.status}`)} />}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {statement ? (
         <Fact label={t('debts.card.confirmedOn')} value={day(dayOfInstant(statement.confirmedAt))} />
       ) : (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { DateField } from '../../../components/forms/DateField';
 import { CountAndInterval, PriceField } from '../../../components/forms/PlanInputs';
 import { AmountField, TextField } from '../../../components/forms/TextField';
+import { Box } from '../../../components/primitives/Box';
 import { type DebtFields, isEvenKind } from '../../../domain/forms/debtForm';
 import type { FieldSet } from '../../../hooks/useForm';
 import { t } from '../../../locales';
@@ -13,7 +13,7 @@ export function TermInputs({ form }: { form: FieldSet<DebtFields> }): ReactEleme
   const { kind } = form.fields;
   return (
     <>
-      <View style={layout.fields}>
+      <Box style={layout.fields}>
         {isEvenKind(kind) ? (
           <PriceField form={form} />
         ) : (
@@ -24,10 +24,10 @@ export function TermInputs({ form }: { form: FieldSet<DebtFields> }): ReactEleme
           basis={114}
           {...form.field('firstDate')}
         />
-      </View>
+      </Box>
       {isEvenKind(kind) && <CountAndInterval form={form} />}
       {kind === 'deferred_interest' && (
-        <View style={layout.fields}>
+        <Box style={layout.fields}>
           <DateField label={t('debts.form.deadline')} basis={142} {...form.field('promoEndDate')} />
           <TextField
             label={t('debts.form.rate')}
@@ -36,7 +36,7 @@ export function TermInputs({ form }: { form: FieldSet<DebtFields> }): ReactEleme
             inputMode="decimal"
             {...form.field('rate')}
           />
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Box } from '../../../components/primitives/Box';
 import { Chip, type ChipProps } from '../../../components/rows/Chip';
 import { Words } from '../../../components/Words';
 import { isForeign } from '../../../domain/forms/importedFields';
@@ -58,7 +59,7 @@ export function ReadFields({ read }: { read: Confirmation }): ReactElement {
         const label = t(`reading.fields.${field}`);
         const mark = markOf(read, field, value !== undefined, formats.currency);
         return (
-          <View
+          <Box
             key={field}
             accessible
             role="group"
@@ -68,13 +69,13 @@ export function ReadFields({ read }: { read: Confirmation }): ReactElement {
             <Words variant="small" tone="muted" style={styles.label}>
               {label}
             </Words>
-            <View style={[layout.fill, layout.spread]}>
+            <Box style={[layout.fill, layout.spread]}>
               <Words variant="strong" style={layout.shrink}>
                 {value ?? '–'}
               </Words>
               <Chip {...mark} />
-            </View>
-          </View>
+            </Box>
+          </Box>
         );
       })}
     </Card>

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCardStyles } from '../../../components/Card';
+import { Box } from '../../../components/primitives/Box';
 import { useBottomSpace } from '../../../components/ScreenFrame';
 import { Words } from '../../../components/Words';
 import { GUTTER } from '../../../theme/metrics';
@@ -12,12 +13,12 @@ const ROOM_FOR_ADD_BUTTON = 70;
 
 function Entry({ entry }: { entry: ListEntry }): ReactElement {
   const { card } = useCardStyles();
-  if ('row' in entry) return <View style={[card, styles.row]}>{entry.row}</View>;
+  if ('row' in entry) return <Box style={[card, styles.row]}>{entry.row}</Box>;
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Words variant="heading">{entry.heading}</Words>
       {entry.total ? <Words variant="smallStrong">{entry.total}</Words> : null}
-    </View>
+    </Box>
   );
 }
 
