@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { answerAfford } from '../../domain/afford/checkAfford';
 import type { Proposal } from '../../domain/afford/proposal';
 import type { MonthBook } from '../../domain/months/monthBook';
-import { VerdictCard } from './VerdictCard';
+import { AnswerCard } from '../Card';
+import { Verdict } from './Verdict';
 
 interface Props {
   book: MonthBook;
@@ -14,5 +15,9 @@ interface Props {
 /** The verdict alone, for a plan that is being entered or imported. */
 export function PlanVerdict({ book, proposal, hasStarted, children }: Props): ReactElement {
   const answer = useMemo(() => answerAfford(book, proposal), [book, proposal]);
-  return <VerdictCard {...{ book, proposal, answer, hasStarted }}>{children}</VerdictCard>;
+  return (
+    <AnswerCard>
+      <Verdict {...{ book, proposal, answer, hasStarted }}>{children}</Verdict>
+    </AnswerCard>
+  );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { VerdictCard } from '../../components/afford/VerdictCard';
+import { Verdict } from '../../components/afford/Verdict';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { AnswerCard } from '../../components/Card';
@@ -28,18 +28,21 @@ function PurchaseCheck(): ReactElement {
   return (
     <>
       <PurchaseInputs form={form} isListed={proposal !== null && 'payments' in proposal} />
-      {proposal ? (
-        <VerdictCard book={book} proposal={proposal} answer={answer}>
-          <WaysToFit form={form} answer={answer} />
-        </VerdictCard>
-      ) : (
-        <AnswerCard>
-          <Words>{t(fields.amount === '' ? 'afford.enterPrice' : 'afford.completeFields')}</Words>
-          {!hasLimit && (
-            <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />
-          )}
-        </AnswerCard>
-      )}
+      <AnswerCard>
+        {' '}
+        {proposal ? (
+          <Verdict book={book} proposal={proposal} answer={answer}>
+            <WaysToFit form={form} answer={answer} />
+          </Verdict>
+        ) : (
+          <>
+            <Words>{t(fields.amount === '' ? 'afford.enterPrice' : 'afford.completeFields')}</Words>
+            {!hasLimit && (
+              <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />
+            )}
+          </>
+        )}{' '}
+      </AnswerCard>
       <MonthsCard checked={charted} />
       {proposal && (
         <PillButton
@@ -51,14 +54,15 @@ function PurchaseCheck(): ReactElement {
   );
 }
 
+function ClearButton(): ReactElement | null {
+  const hasPrice = useAffordStore(({ fields }) => fields.amount !== '');
+  return hasPrice ? <IconButton icon="eraser" label={t('afford.clear')} onPress={clearPurchase} /> : null;
+}
+
 export function AffordScreen(): ReactElement {
   const navigation = useNavigation();
-  const hasPrice = useAffordStore(({ fields }) => fields.amount !== '');
   return (
-    <ScreenFrame
-      title={t('afford.title')}
-      action={hasPrice && <IconButton icon="eraser" label={t('afford.clear')} onPress={clearPurchase} />}
-    >
+    <ScreenFrame title={t('afford.title')} action={<ClearButton />}>
       <PurchaseCheck />
       <PillButton label={t('reading.paste')} look="plain" onPress={() => navigation.navigate('Paste')} />
     </ScreenFrame>

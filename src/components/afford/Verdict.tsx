@@ -9,7 +9,6 @@ import { useFormats } from '../../hooks/useFormats';
 import { t } from '../../locales';
 import { layout } from '../../theme/metrics';
 import { PillButton } from '../buttons/PillButton';
-import { AnswerCard } from '../Card';
 import { Icon } from '../Icon';
 import { NoteLine } from '../messages/NoteLine';
 import { Box } from '../primitives/Box';
@@ -27,7 +26,7 @@ interface Props {
 }
 
 /** The answer to "Can I afford this?", the same on Afford, in the Debt form and on an import. */
-export function VerdictCard({ book, proposal, answer, hasStarted, children }: Props): ReactElement {
+export function Verdict({ book, proposal, answer, hasStarted, children }: Props): ReactElement {
   const navigation = useNavigation();
   const formats = useFormats();
   const { money, month, day } = formats;
@@ -48,7 +47,7 @@ export function VerdictCard({ book, proposal, answer, hasStarted, children }: Pr
   const reason = fullest && outcome !== 'later' ? t(`afford.reason.${outcome}`, fullest) : '';
 
   return (
-    <AnswerCard>
+    <>
       <Box role="status" aria-live="polite" style={styles.answer}>
         {overLines(answer, limitCents, formats).map((line, place) => (
           <NoteLine key={place} icon="alert-circle" tone="over" text={line} />
@@ -70,7 +69,7 @@ export function VerdictCard({ book, proposal, answer, hasStarted, children }: Pr
       {cautionLines(cautionsFor(book, answer), formats).map((line) => (
         <NoteLine key={line.icon} {...line} />
       ))}
-    </AnswerCard>
+    </>
   );
 }
 
