@@ -1,4 +1,6 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  control,
   doesNotSee,
   fill,
   hears,
@@ -161,4 +163,21 @@ test('a payday from Settings shows on the Dashboard with what is due before it',
   await launch(ledgerWith(oneTimeBill('Vet', 7_000, '2027-01-19')));
   await tap('Settings', /^Paydays/, 'Add payday', 'Save', 'Back', 'Dashboard');
   hears('Next payday, Wed 20 Jan · $70.00 due before then');
+});
+
+test.each([
+  ['at once', 0],
+  ['after it has followed in the background', 1_000],
+])('another tab shows a change %s', async (_when, waitMs) => {
+  await launch(ledgerWith(plan('Shoes', 10_000, 4, { days: 14 }, TODAY)));
+  await tap('Ledger');
+  hears('Shoes, $100.00, Next 6 Jan');
+  await tap('Calendar', /, Today/, 'Mark paid: Shoes, 6 Jan');
+  fireEvent.press(control('Close'));
+  if (waitMs > 0) {
+    await pause(waitMs);
+    expect(screen.getByLabelText('Shoes, $75.00, Next 20 Jan', { includeHiddenElements: true })).toBeTruthy();
+  }
+  fireEvent.press(control('Ledger'));
+  hears('Shoes, $75.00, Next 20 Jan');
 });

@@ -65,3 +65,17 @@ test('a second tab says that the ledger is open in another', async ({ app, conte
   await second.getByRole('button', { name: 'Try again' }).click();
   await expect(second.getByRole('tab', { name: 'Ledger' })).toBeVisible();
 });
+
+test('tabs, choices, switches and buttons work from the keyboard', async ({ app, page }) => {
+  await app.onboard('500');
+  await app.control('Afford').press('Enter');
+  await app.fill({ Total: '90' });
+  await app.control('Pay in 3').press('Space');
+  await expect(app.control('Pay in 3')).toBeChecked();
+  await app.sees(/^3 payments of \$30.00 every month/);
+  await app.control('Save as debt').press('Enter');
+  await app.control('Auto-pay').press('Space');
+  await expect(app.control('Auto-pay')).toBeChecked();
+  await page.keyboard.press('Space');
+  await expect(app.control('Auto-pay')).not.toBeChecked();
+});

@@ -37,18 +37,27 @@ beforeEach(() => {
   };
 });
 
+let running;
+
+/** A phone refuses text outside a Text, which the test renderer and a browser let pass. */
+function looseText(node, parentType) {
+  if (typeof node === 'string') return parentType === 'Text' ? [] : [node];
+  return (Array.isArray(node) ? node : (node?.children ?? [])).flatMap((child) =>
+    looseText(child, node.type),
+  );
+}
+
 /** Lets saves, timers and animations finish. */
 export async function pause(ms = 50) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
   // Effects run when `act` ends, and some of them start timers of their own.
   await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(looseText(running?.toJSON())).toEqual([]);
 }
 
 /** A local day (at 10:00) or a local day and time. */
 export const setClock = (when) =>
   jest.setSystemTime(new Date(when.includes('T') ? when : `${when}T10:00:00`));
-
-let running;
 
 /** Starts the app afresh on whatever the database holds. */
 export async function relaunch(when) {
