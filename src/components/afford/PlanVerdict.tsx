@@ -3,12 +3,14 @@ import { answerAfford } from '../../domain/afford/checkAfford';
 import type { Proposal } from '../../domain/afford/proposal';
 import type { MonthBook } from '../../domain/months/monthBook';
 import { AnswerCard } from '../Card';
+import { Cautions } from './Cautions';
 import { Verdict } from './Verdict';
 
 interface Props {
   book: MonthBook;
   proposal: Proposal;
   hasStarted?: boolean;
+  /** Goes between the verdict and its cautions. */
   children?: ReactNode;
 }
 
@@ -17,7 +19,9 @@ export function PlanVerdict({ book, proposal, hasStarted, children }: Props): Re
   const answer = useMemo(() => answerAfford(book, proposal), [book, proposal]);
   return (
     <AnswerCard>
-      <Verdict {...{ book, proposal, answer, hasStarted }}>{children}</Verdict>
+      <Verdict {...{ book, proposal, answer, hasStarted }} />
+      {children}
+      <Cautions book={book} answer={answer} />
     </AnswerCard>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type AffordAnswer, totalOf } from '../../domain/afford/checkAfford';
-import { cautionsFor, tightestMonth } from '../../domain/afford/explain';
+import { tightestMonth } from '../../domain/afford/explain';
 import type { Proposal } from '../../domain/afford/proposal';
 import type { MonthBook } from '../../domain/months/monthBook';
 import { useFormats } from '../../hooks/useFormats';
@@ -13,7 +13,7 @@ import { Icon } from '../Icon';
 import { NoteLine } from '../messages/NoteLine';
 import { Box } from '../primitives/Box';
 import { Words } from '../Words';
-import { cautionLines, overLines, planSentence } from './verdictText';
+import { overLines, planSentence } from './verdictText';
 
 interface Props {
   book: MonthBook;
@@ -21,12 +21,10 @@ interface Props {
   answer: AffordAnswer;
   /** A plan that is already running cannot start later. */
   hasStarted?: boolean;
-  /** Goes between the verdict and its cautions. */
-  children?: ReactNode;
 }
 
 /** The answer to "Can I afford this?", the same on Afford, in the Debt form and on an import. */
-export function Verdict({ book, proposal, answer, hasStarted, children }: Props): ReactElement {
+export function Verdict({ book, proposal, answer, hasStarted }: Props): ReactElement {
   const navigation = useNavigation();
   const formats = useFormats();
   const { money, month, day } = formats;
@@ -65,10 +63,6 @@ export function Verdict({ book, proposal, answer, hasStarted, children }: Props)
       {verdict === 'no_limit' && (
         <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />
       )}
-      {children}
-      {cautionLines(cautionsFor(book, answer), formats).map((line) => (
-        <NoteLine key={line.icon} {...line} />
-      ))}
     </>
   );
 }
