@@ -53,3 +53,9 @@ it('reads the deadline and the rate of a 0% plan', () => {
     ratePct: 32.99,
   });
 });
+
+it("never takes an account's balance for a plan's amount", () => {
+  const standing = 'Your account balance is $640.00. You pay $40.00 every month, the next on 3 April.';
+  expect(read(`Zip Pay: ${standing}`)).not.toHaveProperty('amountCents');
+  expect(read(`Zip Pay: purchase of $85.00 at Kmart approved. ${standing}`).amountCents).toBe(8500);
+});
