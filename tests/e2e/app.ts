@@ -97,16 +97,22 @@ function textOffScreen() {
     .map((node) => node.textContent);
 }
 
-/** Every test fails on a console error or on a request to another origin. */
+/** Collects console errors and requests to another origin. */
+export function watchProblems(page, baseURL) {
+  const problems = [];
+  page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.context().on('request', (request) => {
+    const url = request.url().replace(/^blob:/, '');
+    if (!url.startsWith(`${baseURL}/`) && !url.startsWith('data:')) problems.push(`Request to ${url}`);
+  });
+  return problems;
+}
+
+/** Every test fails on one of those. */
 export const test = base.extend({
-  app: async ({ page, context, baseURL }, run) => {
-    const problems = [];
-    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
-    page.on('pageerror', (error) => problems.push(error.message));
-    context.on('request', (request) => {
-      const url = request.url().replace(/^blob:/, '');
-      if (!url.startsWith(`${baseURL}/`) && !url.startsWith('data:')) problems.push(`Request to ${url}`);
-    });
+  app: async ({ page, baseURL }, run) => {
+    const problems = watchProblems(page, baseURL);
     await run(new App(page));
     expect(problems).toEqual([]);
   },
