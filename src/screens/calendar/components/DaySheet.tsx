@@ -11,9 +11,9 @@ import type { Day } from '../../../domain/dates/day';
 import { itemsBetween } from '../../../domain/months/monthBook';
 import { paydayDates } from '../../../domain/months/paydays';
 import { standingThrough } from '../../../domain/months/standing';
+import { useBook } from '../../../hooks/useBook';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
-import { useLedgerStore } from '../../../stores/ledgerStore';
 import { StandingFacts } from './StandingFacts';
 
 interface Props {
@@ -23,7 +23,7 @@ interface Props {
 
 /** Apart from the sheet, which marking a payment need not draw again. */
 function DayItems({ day }: { day: Day }): ReactElement {
-  const book = useLedgerStore((state) => state.book);
+  const book = useBook();
   const formats = useFormats();
   const items = itemsBetween(book, day, day);
   const paydays = book.ledger.paydays.filter((payday) => paydayDates(payday, day, day).length > 0);

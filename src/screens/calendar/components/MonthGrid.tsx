@@ -92,6 +92,7 @@ export function MonthGrid({ days, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const { month, today } = useFormats();
   const first = days[0]!.day;
+  // Formatted once: a whole date for each cell slows a month change.
   const monthName = month(monthOf(first));
   const labelOf = ({ day, markers }: CalendarDay): string =>
     [
