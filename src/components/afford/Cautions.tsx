@@ -4,7 +4,7 @@ import { cautionsFor } from '../../domain/afford/explain';
 import type { MonthBook } from '../../domain/months/monthBook';
 import { useFormats } from '../../hooks/useFormats';
 import { NoteLine } from '../messages/NoteLine';
-import { cautionLines } from './verdictText';
+import { cautionLines } from './cautionText';
 
 /** What a verdict should not hide. */
 export function Cautions({ book, answer }: { book: MonthBook; answer: AffordAnswer }): ReactElement[] {

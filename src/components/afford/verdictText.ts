@@ -1,17 +1,32 @@
 import { type AffordAnswer, totalOf } from '../../domain/afford/checkAfford';
-import type { Cautions } from '../../domain/afford/explain';
+import { tightestMonth } from '../../domain/afford/explain';
 import type { Proposal } from '../../domain/afford/proposal';
 import { sumCents } from '../../domain/money/sums';
+import type { MonthBook } from '../../domain/months/monthBook';
 import type { Payment } from '../../domain/schedules/buildSchedule';
 import { t } from '../../locales';
 import { type Formats, intervalText } from '../../locales/formats';
-import type { IconName } from '../Icon';
-import { KIND_ICONS } from '../rows/looks';
+
+export interface VerdictText {
+  overLines?: string[];
+  headline?: string;
+  fits?: boolean;
+  sentence: string;
+  needsLimit: boolean;
+}
+
+interface Tested {
+  book: MonthBook;
+  proposal: Proposal;
+  answer: AffordAnswer;
+  /** A plan that is already running cannot start later. */
+  hasStarted?: boolean;
+}
 
 const OVER_MONTHS_NAMED = 3;
 
 /** "4 payments of $80.00 every month, the last on 1 June." It never rounds. */
-export function planSentence(proposal: Proposal, payments: Payment[], { money, day }: Formats): string {
+function planSentence(proposal: Proposal, payments: Payment[], { money, day }: Formats): string {
   const [first, second] = payments;
   const last = payments.at(-1);
   if (!first || !last) return '';
@@ -29,7 +44,7 @@ export function planSentence(proposal: Proposal, payments: Payment[], { money, d
   return t(`afford.plan.${shape}`, { ...values, interval: intervalText(proposal.interval) });
 }
 
-export function overLines(
+function overLines(
   { months, overMonths }: AffordAnswer,
   limitCents: number,
   { money, month }: Formats,
@@ -44,47 +59,27 @@ export function overLines(
   return unnamed > 0 ? [...lines, t('afford.moreOver', { count: unnamed })] : lines;
 }
 
-export function cautionLines(cautions: Cautions, formats: Formats): { icon: IconName; text: string }[] {
-  const { overdueCents, staleCards, monthsAlreadyOver, nearDeadlines, beforePayday } = cautions;
-  const { money, month, day, weekday } = formats;
-  const [staleCard] = staleCards;
-  const [overMonth] = monthsAlreadyOver;
-  const [deadline] = nearDeadlines;
-  const andMore = (text: string, all: unknown[]): string =>
-    all.length > 1 ? t('afford.cautions.andMore', { text, others: all.length - 1 }) : text;
-  const lines: [IconName, string | false | null | undefined][] = [
-    [
-      'clock-alert-outline',
-      overdueCents > 0 && t('afford.cautions.overdue', { amount: money(overdueCents) }),
-    ],
-    [
-      KIND_ICONS.card,
-      staleCard && andMore(t('afford.cautions.staleCard', { name: staleCard.card.name }), staleCards),
-    ],
-    [
-      'chart-bar',
-      overMonth && andMore(t('afford.cautions.alreadyOver', { month: month(overMonth) }), monthsAlreadyOver),
-    ],
-    [
-      KIND_ICONS.deferred_interest,
-      deadline &&
-        andMore(
-          t(deadline.urgency === 'ended' ? 'afford.cautions.deadlineEnded' : 'afford.cautions.deadline', {
-            name: deadline.debt.name,
-            date: day(deadline.date),
-            amount: money(deadline.balanceCents),
-          }),
-          nearDeadlines,
-        ),
-    ],
-    [
-      KIND_ICONS.payday,
-      beforePayday &&
-        t(beforePayday.includesPurchase ? 'afford.cautions.paydayWithPurchase' : 'afford.cautions.payday', {
-          amount: money(beforePayday.cents),
-          date: weekday(beforePayday.date),
-        }),
-    ],
-  ];
-  return lines.flatMap(([icon, text]) => (text ? [{ icon, text }] : []));
+export function verdictText({ book, proposal, answer, hasStarted }: Tested, formats: Formats): VerdictText {
+  const { money, month, day } = formats;
+  const { verdict, earliestStart } = answer;
+  const limitCents = book.ledger.settings.monthlyLimitCents ?? 0;
+  const outcome = hasStarted && (verdict === 'later' || verdict === 'never') ? 'over' : verdict;
+  const lead = hasStarted
+    ? t('afford.plan.fromThisMonth')
+    : outcome === 'later' && t('afford.plan.asEntered');
+  const tightest = outcome !== 'later' && tightestMonth(answer);
+  const reason =
+    tightest &&
+    t(`afford.reason.${outcome}`, {
+      month: month(tightest.month),
+      total: money(totalOf(tightest)),
+      left: money(limitCents - totalOf(tightest)),
+    });
+  return {
+    overLines: overLines(answer, limitCents, formats),
+    headline: t(`afford.headline.${outcome}`, { date: earliestStart && day(earliestStart) }),
+    fits: verdict === 'fits',
+    sentence: [lead, planSentence(proposal, answer.payments, formats), reason].filter(Boolean).join(' '),
+    needsLimit: verdict === 'no_limit',
+  };
 }

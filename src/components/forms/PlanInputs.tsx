@@ -15,7 +15,8 @@ interface Props {
 }
 
 export function PriceField({ form }: Props): ReactElement {
-  const { amountIs } = form.fields;
+  const { fields, set } = form;
+  const { amountIs } = fields;
   const other = amountIs === 'total' ? 'each' : 'total';
   return (
     <AmountField
@@ -25,7 +26,7 @@ export function PriceField({ form }: Props): ReactElement {
         <IconButton
           icon="swap-horizontal"
           label={t(`afford.switchTo.${other}`)}
-          onPress={() => form.set({ amountIs: other })}
+          onPress={() => set({ amountIs: other })}
         />
       }
       {...form.field('amount')}

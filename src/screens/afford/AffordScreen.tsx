@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Cautions } from '../../components/afford/Cautions';
 import { Verdict } from '../../components/afford/Verdict';
+import { verdictText } from '../../components/afford/verdictText';
 import { PillButton } from '../../components/buttons/PillButton';
 import { AnswerCard } from '../../components/Card';
 import { NextFrame } from '../../components/NextFrame';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { Words } from '../../components/Words';
+import { useFormats } from '../../hooks/useFormats';
 import { useSettled } from '../../hooks/useSettled';
 import { t } from '../../locales';
 import { MonthsCard } from './components/MonthsCard';
@@ -17,33 +18,30 @@ import { usePurchase } from './hooks/usePurchase';
 
 /** Apart from the frame, which a keystroke need not draw again. */
 function PurchaseCheck(): ReactElement {
-  const navigation = useNavigation();
+  const formats = useFormats();
   const { form, checked } = usePurchase();
   const { book, proposal, answer } = checked;
   // The verdict answers each keystroke and the chart follows, but it never shows an older ledger.
   const settled = useSettled(checked);
   const charted = settled.book === book ? settled : checked;
-  const hasLimit = book.ledger.settings.monthlyLimitCents !== null;
+  const text = proposal
+    ? verdictText({ book, proposal, answer }, formats)
+    : {
+        sentence: t(form.fields.amount === '' ? 'afford.enterPrice' : 'afford.completeFields'),
+        needsLimit: answer.verdict === 'no_limit',
+      };
 
   return (
     <>
       <PurchaseInputs form={form} isListed={proposal !== null && 'payments' in proposal} />
       <AnswerCard>
-        {proposal ? (
-          <>
-            <Verdict book={book} proposal={proposal} answer={answer} />
-            <NextFrame>
-              <WaysToFit form={form} answer={answer} />
-              <Cautions book={book} answer={answer} />
-            </NextFrame>
-          </>
-        ) : (
-          <>
-            <Words>{t(form.fields.amount === '' ? 'afford.enterPrice' : 'afford.completeFields')}</Words>
-            {!hasLimit && (
-              <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />
-            )}
-          </>
+        {/* The prompt stands in the verdict's place, since a screen reader announces only changes to a region. */}
+        <Verdict {...text} />
+        {proposal && (
+          <NextFrame>
+            <WaysToFit form={form} answer={answer} />
+            <Cautions book={book} answer={answer} />
+          </NextFrame>
         )}
       </AnswerCard>
       <MonthsCard checked={charted} />
