@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import { createInstance, type TOptions } from 'i18next';
 import afford from './en/afford.json';
 import common from './en/common.json';
 import daily from './en/daily.json';
@@ -17,10 +17,12 @@ declare module 'i18next' {
   }
 }
 
+const LANGUAGE = 'en';
+
 const catalogue = createInstance();
 void catalogue.init({
-  lng: 'en',
-  resources: { en: { translation } },
+  lng: LANGUAGE,
+  resources: { [LANGUAGE]: { translation } },
   initAsync: false,
   // Saying so spares each look-up a test of the key's shape.
   keySeparator: '.',
@@ -29,5 +31,17 @@ void catalogue.init({
   interpolation: { escapeValue: false },
 });
 
+const lookUp = catalogue.t as (key: string, options?: TOptions) => string;
+const templates = new Map<string, string>();
+
+/** Finding a text takes i18next three times as long as filling it in, so each is found once. */
+function translate(key: string, values: TOptions = {}): string {
+  if (values.returnObjects) return lookUp(key, values);
+  const { count } = values;
+  const id = `${key} ${count}`;
+  if (!templates.has(id)) templates.set(id, lookUp(key, { count, skipInterpolation: true }));
+  return catalogue.services.interpolator.interpolate(templates.get(id)!, values, LANGUAGE, {});
+}
+
 /** There is one language, so no screen has to listen for a change of it. */
-export const t = catalogue.t;
+export const t = translate as typeof catalogue.t;
