@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import type { TextProps } from 'react-native';
 import { typeScale } from '../theme/metrics';
 import type { Tone } from '../theme/palettes';
-import { paletteStyles } from '../theme/usePalette';
+import { useTones } from '../theme/usePalette';
 import { PlainText } from './primitives/PlainText';
 
 interface Props extends TextProps {
@@ -11,15 +11,6 @@ interface Props extends TextProps {
 }
 
 const HEADINGS = new Set(['display', 'title', 'heading']);
-
-const useTones = paletteStyles(({ text, muted, inverse, over, fits, caution }) => ({
-  text: { color: text },
-  muted: { color: muted },
-  inverse: { color: inverse },
-  over: { color: over },
-  fits: { color: fits },
-  caution: { color: caution },
-}));
 
 /** All text in the app. */
 export const Words = memo(function Words({

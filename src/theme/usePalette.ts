@@ -16,3 +16,12 @@ export function paletteStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheetFor(usePalette());
   };
 }
+
+export const useTones = paletteStyles(({ text, muted, inverse, over, fits, caution }) => ({
+  text: { color: text },
+  muted: { color: muted },
+  inverse: { color: inverse },
+  over: { color: over },
+  fits: { color: fits },
+  caution: { color: caution },
+}));
