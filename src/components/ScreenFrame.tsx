@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedFieldInView } from '../hooks/useFocusedFieldInView';
 import { t } from '../locales';
@@ -8,6 +8,7 @@ import { GAP, GUTTER, layout } from '../theme/metrics';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './buttons/IconButton';
 import { Box } from './primitives/Box';
+import { PlainScrollView } from './primitives/PlainScrollView';
 import { Words } from './Words';
 
 export interface ScreenFrameProps {
@@ -65,7 +66,7 @@ export function ScreenFrame({
         {isList ? (
           children
         ) : (
-          <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" {...scrollProps}>
+          <PlainScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" {...scrollProps}>
             <View
               ref={content}
               collapsable={false}
@@ -73,7 +74,7 @@ export function ScreenFrame({
             >
               {children}
             </View>
-          </ScrollView>
+          </PlainScrollView>
         )}
         {footer ? (
           <Box style={[styles.content, styles.footer, { paddingBottom: bottomSpace }]}>{footer}</Box>

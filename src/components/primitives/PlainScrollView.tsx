@@ -1,0 +1,1 @@
+export { ScrollView as PlainScrollView } from 'react-native';
