@@ -60,6 +60,7 @@ export function AmountField({ basis, ...props }: Props): ReactElement {
   return (
     <TextField
       inputMode="decimal"
+      autoCorrect={false}
       returnKeyType="done"
       prefix={symbol}
       // A long amount takes a line of its own rather than scroll out of sight.

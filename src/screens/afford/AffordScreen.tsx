@@ -45,7 +45,11 @@ function PurchaseCheck(): ReactElement {
         )}
       </AnswerCard>
       <MonthsCard checked={charted} />
-      {proposal && <SaveAsDebtButton />}
+      {proposal && (
+        <NextFrame>
+          <SaveAsDebtButton />
+        </NextFrame>
+      )}
     </>
   );
 }

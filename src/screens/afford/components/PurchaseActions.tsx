@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { PillButton } from '../../../components/buttons/PillButton';
-import { NextFrame } from '../../../components/NextFrame';
 import { useFormats } from '../../../hooks/useFormats';
 import { t } from '../../../locales';
 import { clearPurchase, purchaseOn, useAffordStore } from '../../../stores/affordStore';
 
-export function ClearButton(): ReactElement {
-  const hasPrice = useAffordStore(({ fields }) => fields.amount !== '');
-  return (
-    <NextFrame>
-      {hasPrice && <IconButton icon="eraser" label={t('afford.clear')} onPress={clearPurchase} />}
-    </NextFrame>
-  );
+export function ClearButton(): ReactElement | false {
+  const hasPrice = useDeferredValue(useAffordStore(({ fields }) => fields.amount !== ''));
+  return hasPrice && <IconButton icon="eraser" label={t('afford.clear')} onPress={clearPurchase} />;
 }
 
 export function SaveAsDebtButton(): ReactElement {
@@ -25,9 +20,5 @@ export function SaveAsDebtButton(): ReactElement {
     navigation.navigate('DebtForm', { kind: fields.kind, fields, isFromAfford: true });
   }
 
-  return (
-    <NextFrame>
-      <PillButton label={t('afford.saveAsDebt')} onPress={openForm} />
-    </NextFrame>
-  );
+  return <PillButton label={t('afford.saveAsDebt')} onPress={openForm} />;
 }
