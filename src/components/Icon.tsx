@@ -28,7 +28,12 @@ interface Props {
 export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
   const tones = useTones();
   return (
-    <PlainText aria-hidden allowFontScaling={false} selectable={false} style={[sizeStyles[size], tones[tone]]}>
+    <PlainText
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[sizeStyles[size], tones[tone]]}
+    >
       {glyphOf(name)}
     </PlainText>
   );

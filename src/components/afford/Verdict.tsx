@@ -23,14 +23,12 @@ export function Verdict({ overLines, headline, fits, sentence, needsLimit }: Ver
         {overLines?.map((line, place) => (
           <NoteLine key={place} icon="alert-circle" tone="over" text={line} />
         ))}
-        {headline ? (
-          <Box style={layout.row}>
-            {fits && <Icon name="check-circle" size={28} tone="fits" />}
-            <Words variant="display" tone={fits ? 'fits' : 'text'} style={layout.fill}>
-              {headline}
-            </Words>
-          </Box>
-        ) : null}
+        <Box style={layout.row}>
+          {fits && <Icon name="check-circle" size={28} tone="fits" />}
+          <Words variant="display" tone={fits ? 'fits' : 'text'} style={layout.fill}>
+            {headline}
+          </Words>
+        </Box>
         <Words>{sentence}</Words>
       </Box>
       {needsLimit && <SetLimitButton />}

@@ -9,7 +9,7 @@ import { type Formats, intervalText } from '../../locales/formats';
 
 export interface VerdictText {
   overLines?: string[];
-  headline?: string;
+  headline: string;
   fits?: boolean;
   sentence: string;
   needsLimit: boolean;
@@ -80,6 +80,15 @@ export function verdictText({ book, proposal, answer, hasStarted }: Tested, form
     headline: t(`afford.headline.${outcome}`, { date: earliestStart && day(earliestStart) }),
     fits: verdict === 'fits',
     sentence: [lead, planSentence(proposal, answer.payments, formats), reason].filter(Boolean).join(' '),
+    needsLimit: verdict === 'no_limit',
+  };
+}
+
+/** Stands in the verdict's place until the fields give a plan. */
+export function promptText(awaited: 'price' | 'fields', { verdict }: AffordAnswer): VerdictText {
+  return {
+    headline: t(`afford.prompt.${awaited}.headline`),
+    sentence: t(`afford.prompt.${awaited}.sentence`),
     needsLimit: verdict === 'no_limit',
   };
 }

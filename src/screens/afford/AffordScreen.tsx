@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Cautions } from '../../components/afford/Cautions';
 import { Verdict } from '../../components/afford/Verdict';
-import { verdictText } from '../../components/afford/verdictText';
+import { promptText, verdictText } from '../../components/afford/verdictText';
 import { PillButton } from '../../components/buttons/PillButton';
 import { AnswerCard } from '../../components/Card';
 import { NextFrame } from '../../components/NextFrame';
@@ -26,10 +26,7 @@ function PurchaseCheck(): ReactElement {
   const charted = settled.book === book ? settled : checked;
   const text = proposal
     ? verdictText({ book, proposal, answer }, formats)
-    : {
-        sentence: t(form.fields.amount === '' ? 'afford.enterPrice' : 'afford.completeFields'),
-        needsLimit: answer.verdict === 'no_limit',
-      };
+    : promptText(form.fields.amount === '' ? 'price' : 'fields', answer);
 
   return (
     <>
