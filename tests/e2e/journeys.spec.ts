@@ -79,3 +79,23 @@ test('tabs, choices, switches and buttons work from the keyboard', async ({ app,
   await page.keyboard.press('Space');
   await expect(app.control('Auto-pay')).not.toBeChecked();
 });
+
+test('the price field always shows the price that the verdict is about', async ({ app, page }) => {
+  await app.onboard('200');
+  await app.tap('Afford');
+  const total = app.field('Total');
+  await total.pressSequentially('10');
+  await total.press('ArrowLeft');
+  await page.keyboard.type('23');
+  await expect(total).toHaveValue('1230');
+  await app.sees(/\$1,230.00 in all/);
+
+  await app.tap(/^Lower the price to \$400.00/);
+  await expect(total).toHaveValue('400.00');
+  await app.sees('Fits');
+
+  await app.tap('Clear this purchase');
+  await expect(total).toHaveValue('');
+  await total.pressSequentially('400.00');
+  await app.sees(/\$400.00 in all/);
+});
