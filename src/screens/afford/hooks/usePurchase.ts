@@ -8,6 +8,7 @@ import { useBook } from '../../../hooks/useBook';
 import { fieldSet, type FieldSet } from '../../../hooks/useForm';
 import { useFormats } from '../../../hooks/useFormats';
 import { purchaseOn, revisePurchase, useAffordStore } from '../../../stores/affordStore';
+import { useRehearsal } from './useRehearsal';
 
 export interface Checked {
   book: MonthBook;
@@ -21,6 +22,7 @@ const NO_PURCHASE: Proposal = { payments: [] };
 export function usePurchase(): { form: FieldSet<DebtFields>; checked: Checked } {
   const book = useBook();
   const formats = useFormats();
+  useRehearsal(book, formats);
   const { today } = book;
   const purchase = useAffordStore();
   const fields = useMemo(() => purchaseOn(purchase, today), [purchase, today]);
