@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Rect } from 'react-native-svg';
 import { dayPalette } from '../../src/theme/palettes';
 import { control, doesNotSee, field, fill, hears, launch, pickDate, sees, stored, tap } from '../support/app';
@@ -97,6 +97,24 @@ test('bad input gets its reason and no verdict', async () => {
   await askAbout(billNextMonth(), '240', '121');
   sees('Enter 1 to 120 payments.');
   doesNotSee(/^(Fits|Earliest start|Save as debt)/);
+});
+
+test('the prompts and the verdict take turns in one live region, and no old answer stays in it', async () => {
+  await launch(billNextMonth());
+  await tap('Afford');
+  const region = screen.UNSAFE_getByProps({ role: 'status', 'aria-live': 'polite' });
+  const says = (text) => expect(within(region).getByText(text)).toBeOnTheScreen();
+  says('Enter a price');
+  await fill({ Total: '4' });
+  says('Fits');
+  await fill({ Total: '4x' });
+  says('No answer yet');
+  doesNotSee(/^Fits$|payments of|Save as debt/);
+  await fill({ Total: '400' });
+  says('February goes $150.00 over your limit');
+  await tap('Clear this purchase');
+  says('Enter a price');
+  doesNotSee(/over your limit|payments of|^Start on|Save as debt/);
 });
 
 test('a month opens to its payments, and coming back from one refreshes the answer', async () => {
