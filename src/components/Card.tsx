@@ -23,6 +23,7 @@ export const useCardStyles = paletteStyles(({ card, border, glow }) => ({
     gap: GAP,
   },
   answer: { borderRadius: 28, padding: 16, overflow: 'hidden' },
+  behind: { zIndex: -1 },
   glow: {
     position: 'absolute',
     top: -50,
@@ -49,8 +50,8 @@ export function AnswerCard({ children }: { children: ReactNode }): ReactElement 
   const styles = useCardStyles();
   return (
     <Card style={styles.answer}>
-      <Gradient colors={usePalette().answer} isDiagonal style={StyleSheet.absoluteFill} />
-      <Box style={styles.glow} />
+      <Gradient colors={usePalette().answer} isDiagonal style={[StyleSheet.absoluteFill, styles.behind]} />
+      <Box style={[styles.glow, styles.behind]} />
       {children}
     </Card>
   );

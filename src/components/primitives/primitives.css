@@ -1,12 +1,12 @@
 /* React Native's defaults. `:where` lets any other style win. */
 :where(.box, .text, .touchable) {
-  position: relative;
   box-sizing: border-box;
   min-width: 0;
   border: 0 solid;
 }
 
 :where(.box, .touchable) {
+  position: relative;
   z-index: 0;
   display: flex;
   flex-direction: column;
@@ -16,6 +16,7 @@
   min-height: 0;
 }
 
+/* Not positioned, which would make each text a layer for the browser to sort in every frame. */
 :where(.text) {
   text-align: start;
   white-space: pre-wrap;
