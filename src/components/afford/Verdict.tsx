@@ -1,19 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { t } from '../../locales';
 import { layout } from '../../theme/metrics';
-import { PillButton } from '../buttons/PillButton';
+import { SetLimitButton } from '../buttons/SetLimitButton';
 import { Icon } from '../Icon';
 import { NoteLine } from '../messages/NoteLine';
 import { Box } from '../primitives/Box';
 import { Words } from '../Words';
 import type { VerdictText } from './verdictText';
-
-function SetLimitButton(): ReactElement {
-  const navigation = useNavigation();
-  return <PillButton label={t('afford.setLimit')} onPress={() => navigation.navigate('Limit')} />;
-}
 
 /** The answer to "Can I afford this?", the same on Afford, in the Debt form and on an import. */
 export function Verdict({ overLines, headline, fits, sentence, needsLimit }: VerdictText): ReactElement {

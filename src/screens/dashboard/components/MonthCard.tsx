@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { PillButton } from '../../../components/buttons/PillButton';
+import { SetLimitButton } from '../../../components/buttons/SetLimitButton';
 import { AnswerCard } from '../../../components/Card';
 import { LimitRing } from '../../../components/charts/LimitRing';
 import { Swatch } from '../../../components/charts/Swatch';
@@ -16,7 +15,6 @@ import { usePalette } from '../../../theme/usePalette';
 const LONG_AMOUNT = 10;
 
 export function MonthCard(standing: MonthStanding): ReactElement {
-  const navigation = useNavigation();
   const palette = usePalette();
   const { money } = useFormats();
   const { dueCents, paidCents, limitCents } = standing;
@@ -60,7 +58,7 @@ export function MonthCard(standing: MonthStanding): ReactElement {
             <Words variant="strong">{money(dueCents - paidCents)}</Words>
           </Box>
           {limitCents === null ? (
-            <PillButton label={t('afford.setLimit')} isCompact onPress={() => navigation.navigate('Limit')} />
+            <SetLimitButton isCompact />
           ) : (
             <Box accessible>
               <Words variant="label" tone="muted">
