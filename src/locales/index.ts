@@ -24,9 +24,6 @@ void catalogue.init({
   lng: LANGUAGE,
   resources: { [LANGUAGE]: { translation } },
   initAsync: false,
-  // Saying so spares each look-up a test of the key's shape.
-  keySeparator: '.',
-  nsSeparator: false,
   // The text never goes into HTML.
   interpolation: { escapeValue: false },
 });
